@@ -1,0 +1,73 @@
+const {
+    getAndroidPreset,
+    getIOSPreset,
+} = require('jest-expo/config/getPlatformPreset')
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$'
+
+/** Name prefixes of the packages that ship ES modules or Flow, which Jest has to transform. */
+const TRANSFORMED_PACKAGES = [
+    '@?react-native',
+    '@?expo',
+    'standard-navigation',
+    'react-redux',
+    '@reduxjs',
+    'immer',
+    'd3-',
+    'internmap',
+    'nanoevents',
+    'markdown-table',
+    'p-limit',
+    'p-timeout',
+    'yocto-queue',
+]
+
+const commonOptions = {
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    transformIgnorePatterns: [
+        `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+        '/node_modules/react-native-(reanimated|worklets)/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+    ],
+}
+
+/** Returns a project that runs `testMatch` on `preset`, with React Compiler as in the app. */
+function createNativeProject(displayName, preset, testMatch) {
+    const [transformer, options] = preset.transform[SCRIPT_PATTERN]
+    const caller = { ...options.caller, supportsReactCompiler: true }
+    return {
+        ...commonOptions,
+        displayName,
+        testMatch,
+        preset: `jest-expo/${caller.platform}`,
+        transform: { [SCRIPT_PATTERN]: [transformer, { ...options, caller }] },
+        resolver: 'react-native-reanimated/jest/resolver',
+        setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
+    }
+}
+
+const BOTH_PLATFORM_TESTS = [
+    '**/src/test/acceptance/*.test.tsx',
+    '**/src/services/expo/**/*.test.{ts,tsx}',
+]
+
+module.exports = {
+    testTimeout: 180_000,
+    workerIdleMemoryLimit: '2GB',
+    projects: [
+        {
+            ...commonOptions,
+            displayName: 'node',
+            testMatch: ['**/*.test.ts', '!**/src/services/expo/**'],
+            transform: {
+                [SCRIPT_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }],
+            },
+        },
+        createNativeProject('ios', getIOSPreset(), [
+            '**/*.test.tsx',
+            ...BOTH_PLATFORM_TESTS,
+        ]),
+        createNativeProject('android', getAndroidPreset(), BOTH_PLATFORM_TESTS),
+        createNativeProject('bench', getIOSPreset(), ['**/*.bench.tsx']),
+    ],
+}

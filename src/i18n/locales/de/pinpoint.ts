@@ -1,0 +1,3 @@
+import type { pinpoint as english } from '../en/pinpoint'
+
+export const pinpoint: typeof english = {}

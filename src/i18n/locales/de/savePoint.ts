@@ -1,0 +1,3 @@
+import type { savePoint as english } from '../en/savePoint'
+
+export const savePoint: typeof english = {}

@@ -1,0 +1,3 @@
+import type { studs as english } from '../en/studs'
+
+export const studs: typeof english = {}

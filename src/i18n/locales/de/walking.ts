@@ -1,0 +1,3 @@
+import type { walking as english } from '../en/walking'
+
+export const walking: typeof english = {}
