@@ -1,0 +1,25 @@
+import { createWaypointPath } from './paths'
+import { createScrew } from './sources'
+import type { WallOptions } from './wallSimulator'
+
+const FAINT_SCREWS = [
+    createScrew({ xCm: 12, amplitudeUt: 2.4 }),
+    createScrew({ xCm: 36, amplitudeUt: 3.2 }),
+]
+
+const SWEEP_WAYPOINTS = [
+    [2500, 0],
+    [6500, 44],
+] as const
+
+/** Rests for 2.5 s, passes two faint screws, and stops 8 cm after the second at 6.5 s. */
+export const FAINT_SCREW_PASS = {
+    sources: FAINT_SCREWS,
+    path: createWaypointPath(SWEEP_WAYPOINTS),
+} satisfies Partial<WallOptions>
+
+/** Continues `FAINT_SCREW_PASS` by moving back slowly, and rests on the second screw from 9.5 s. */
+export const FAINT_SCREW_RETURN = {
+    sources: FAINT_SCREWS,
+    path: createWaypointPath([...SWEEP_WAYPOINTS, [7000, 44], [9500, 36]]),
+} satisfies Partial<WallOptions>

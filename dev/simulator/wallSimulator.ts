@@ -1,0 +1,68 @@
+import type { Sample } from '../../src/domain/signal/sample'
+import { addVectors, computeMagnitude } from '../../src/domain/signal/vector'
+import { createBackground } from './background'
+import { createHand } from './hand'
+import type { Path } from './paths'
+import { createSensor, type Phone, PHONES } from './phones'
+import { createRandom } from './random'
+import type { FieldSource } from './sources'
+
+const SENSOR_OFFSET_RMS_UT = 1.5
+
+export interface WallOptions {
+    /** Determines the background, the hand, the sensor's offset and its noise. */
+    seed: number
+    phone?: Phone
+    /** Defaults to resting at the origin. */
+    path?: Path
+    sources?: readonly FieldSource[]
+    isHandHeld?: boolean
+}
+
+export interface WallSimulator {
+    /** Returns the samples before `endMs` that no earlier call returned. The first sample has `t` = 0. */
+    readSamplesUntil(endMs: number): Sample[]
+}
+
+/** Creates the endless sample stream of a phone that moves along a wall. */
+export function createWallSimulator({
+    seed,
+    phone = PHONES.lowNoise,
+    path = () => ({ xCm: 0, yCm: 0 }),
+    sources = [],
+    isHandHeld = true,
+}: WallOptions): WallSimulator {
+    const random = createRandom(seed)
+    const computeBackground = createBackground(random)
+    const rotateField = createHand(random)
+    const sensorOffset = random.drawVector(SENSOR_OFFSET_RMS_UT)
+    const measureField = createSensor(phone, random)
+    const intervalMs = 1000 / phone.rateHz
+    let sampleIndex = 0
+
+    function simulateSample(timeMs: number): Sample {
+        const position = path(timeMs)
+        const wallField = sources.reduce(
+            (sum, computeField) =>
+                addVectors(sum, computeField(position, timeMs)),
+            computeBackground(position, timeMs),
+        )
+        const phoneField = isHandHeld
+            ? rotateField(wallField, timeMs)
+            : wallField
+        const output = measureField(addVectors(phoneField, sensorOffset))
+        const { x, y, z } = output
+        return { t: timeMs, x, y, z, mag: computeMagnitude(output) }
+    }
+
+    return {
+        readSamplesUntil: (endMs) => {
+            const samples: Sample[] = []
+            while (sampleIndex * intervalMs < endMs) {
+                samples.push(simulateSample(sampleIndex * intervalMs))
+                sampleIndex += 1
+            }
+            return samples
+        },
+    }
+}

@@ -1,0 +1,27 @@
+export interface Vector3 {
+    x: number
+    y: number
+    z: number
+}
+
+export const ZERO_VECTOR: Readonly<Vector3> = { x: 0, y: 0, z: 0 }
+
+export function addVectors(a: Vector3, b: Vector3): Vector3 {
+    return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z }
+}
+
+export function subtractVectors(a: Vector3, b: Vector3): Vector3 {
+    return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z }
+}
+
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+    return { x: vector.x * factor, y: vector.y * factor, z: vector.z * factor }
+}
+
+export function computeDotProduct(a: Vector3, b: Vector3): number {
+    return a.x * b.x + a.y * b.y + a.z * b.z
+}
+
+export function computeMagnitude(vector: Vector3): number {
+    return Math.sqrt(computeDotProduct(vector, vector))
+}
