@@ -1,0 +1,44 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit'
+import type { Entitlement, PlanId } from '../domain/entitlement'
+import type { Billing } from '../services/billing'
+import { receiveEntitlement } from './entitlementSlice'
+
+type EntitlementThunk<Result> = ThunkAction<
+    Promise<Result>,
+    { entitlement: Entitlement },
+    { services: { billing: Billing } },
+    UnknownAction
+>
+
+/** Updates the cache from the app store. Never rejects: without an answer the cache stays valid. */
+export function refreshEntitlement(): EntitlementThunk<void> {
+    return async (dispatch, getState, { services }) => {
+        const cached = getState().entitlement
+        const received = await services.billing
+            .getEntitlement()
+            .catch(() => null)
+        if (!received) return
+
+        // A purchase that completed during the request must not be revoked by the older answer.
+        const isSuperseded = getState().entitlement !== cached
+        if (received.active || !isSuperseded) {
+            dispatch(receiveEntitlement(received))
+        }
+    }
+}
+
+export function purchasePlan(plan: PlanId): EntitlementThunk<Entitlement> {
+    return async (dispatch, _getState, { services }) => {
+        const received = await services.billing.purchase(plan)
+        dispatch(receiveEntitlement(received))
+        return received
+    }
+}
+
+export function restorePurchases(): EntitlementThunk<Entitlement> {
+    return async (dispatch, _getState, { services }) => {
+        const received = await services.billing.restore()
+        dispatch(receiveEntitlement(received))
+        return received
+    }
+}
