@@ -1,0 +1,43 @@
+import { File } from 'expo-file-system'
+import type { ReactNode } from 'react'
+import { Platform } from 'react-native'
+import { WebView } from 'react-native-webview'
+import type { PdfViewerProps } from '../pdfViewer'
+import PdfDocument from './PdfDocument'
+
+/** Shows a local PDF with pinch zoom: in WebKit's own viewer on iOS, and with pdf.js on Android, whose WebView has none. */
+export function PdfViewer({
+    uri,
+    backgroundColor,
+    onLoad,
+    onError,
+}: PdfViewerProps): ReactNode {
+    if (Platform.OS === 'ios') {
+        return (
+            <WebView
+                source={{ uri }}
+                // The default list has only http and https, and passes other URLs to Linking.
+                originWhitelist={['file://*']}
+                style={{ backgroundColor }}
+                onLoad={onLoad}
+                onError={onError}
+                onContentProcessDidTerminate={onError}
+            />
+        )
+    }
+
+    return (
+        <PdfDocument
+            key={uri}
+            readBase64={() => new File(uri).base64()}
+            onLoad={onLoad}
+            onError={onError}
+            dom={{
+                useExpoDOMWebView: false,
+                style: { backgroundColor },
+                onError,
+                onRenderProcessGone: onError,
+            }}
+        />
+    )
+}
