@@ -6,6 +6,11 @@ export const MAX_POINT_NOTE_LENGTH = 500
 export const MAX_CORNER_COUNT = 100
 export const MAX_POINT_COUNT = 1000
 
+// These three limits keep every backup under MAX_BACKUP_BYTES.
+export const MAX_ROOM_COUNT = 300
+export const MAX_SNAPSHOT_COUNT = 1000
+export const MAX_SNAPSHOT_BYTES = 2_500_000
+
 /** A position on the floor plan. `xCm` increases to the east and `yCm` to the south. */
 export interface PlanPosition {
     xCm: number
@@ -63,3 +68,54 @@ export interface RoomDetail {
     corners: Corner[]
     points: ScanPoint[]
 }
+
+/** Everything that is stored about a room. */
+export interface StoredRoom extends RoomDetail {
+    /** The highest `pointNumber` that was ever assigned, including to deleted points. */
+    lastPointNumber: number
+}
+
+export type ThumbnailPoint = Pick<
+    ScanPoint,
+    'id' | 'roomId' | 'pointNumber' | 'xCm' | 'yCm' | 'strength' | 'pulsing'
+>
+
+/** A row of the room list. */
+export interface RoomSummary {
+    room: Room
+    corners: Corner[]
+    pointCount: number
+    /** A bounded selection of the room's points, which prefers pulsing and strong ones. */
+    thumbnailPoints: ThumbnailPoint[]
+}
+
+/** A point before it is stored. Storing the same `id` twice adds one point. */
+export type NewScanPoint = Omit<
+    ScanPoint,
+    | 'roomId'
+    | 'pointNumber'
+    | 'snapshotUri'
+    | 'screenX'
+    | 'screenY'
+    | 'createdAt'
+>
+
+/** A new point with its position on a photo, as fractions of the photo's width and height. */
+export interface NewCameraSpot extends NewScanPoint {
+    screenX: number
+    screenY: number
+}
+
+/** The fields of a point that can change after it is stored. */
+export type PointChanges = Partial<
+    Pick<
+        ScanPoint,
+        | 'xCm'
+        | 'yCm'
+        | 'heightCm'
+        | 'wallLabel'
+        | 'wallStartCornerId'
+        | 'positionSource'
+        | 'note'
+    >
+>

@@ -1,0 +1,135 @@
+import { z } from 'zod'
+import {
+    MAX_CORNER_COUNT,
+    MAX_POINT_COUNT,
+    MAX_POINT_NOTE_LENGTH,
+    MAX_ROOM_NAME_LENGTH,
+    MAX_ROOM_NOTES_LENGTH,
+    type ScanPoint,
+    type StoredRoom,
+} from './room'
+import { scanModeSchema } from './settings'
+import { StorageError, type StorageErrorCode } from './storageError'
+
+const identifierSchema = z.string().regex(/^[\w.:-]{1,64}$/)
+const fractionSchema = z.number().min(0).max(1)
+
+/** The format of `Date.toISOString`, whose lexical order is chronological. */
+export const timestampSchema = z.iso.datetime({ precision: 3 })
+
+// expo-sqlite truncates text at a NUL character on iOS.
+const textSchema = z
+    .string()
+    .refine((text) => !text.includes('\0'), 'Text must not contain NUL')
+
+export const roomNameSchema = textSchema.trim().min(1).max(MAX_ROOM_NAME_LENGTH)
+
+const roomSchema = z.object({
+    id: identifierSchema,
+    name: roomNameSchema,
+    notes: textSchema.max(MAX_ROOM_NOTES_LENGTH),
+    ceilingHeightCm: z.number().positive().nullable(),
+    isApproximate: z.boolean(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+})
+
+const cornerSchema = z.object({
+    id: identifierSchema,
+    roomId: identifierSchema,
+    index: z.int(),
+    xCm: z.number(),
+    yCm: z.number(),
+})
+
+export const scanPointSchema: z.ZodType<ScanPoint> = z.object({
+    id: identifierSchema,
+    roomId: identifierSchema,
+    pointNumber: z.int32().positive(),
+    xCm: z.number(),
+    yCm: z.number(),
+    heightCm: z.number().nonnegative().nullable(),
+    wallLabel: identifierSchema.nullable(),
+    wallStartCornerId: identifierSchema.nullable(),
+    positionSource: z.enum(['typed', 'tapped', 'camera']),
+    strength: z.int().min(0).max(100),
+    deltaUt: z.number(),
+    mode: scanModeSchema,
+    pulsing: z.boolean(),
+    note: textSchema.max(MAX_POINT_NOTE_LENGTH),
+    snapshotUri: identifierSchema.nullable(),
+    screenX: fractionSchema.nullable(),
+    screenY: fractionSchema.nullable(),
+    createdAt: timestampSchema,
+})
+
+function hasUniqueIds(rows: { id: string }[]): boolean {
+    return new Set(rows.map((row) => row.id)).size === rows.length
+}
+
+function hasConsistentCorners({ room, corners }: StoredRoom): boolean {
+    return (
+        hasUniqueIds(corners) &&
+        corners.every(
+            (corner, index) =>
+                corner.roomId === room.id && corner.index === index,
+        )
+    )
+}
+
+function hasConsistentPoints({ room, corners, points }: StoredRoom): boolean {
+    const cornerIds = new Set([null, ...corners.map((corner) => corner.id)])
+    return (
+        hasUniqueIds(points) &&
+        points.every(
+            (point) =>
+                point.roomId === room.id &&
+                cornerIds.has(point.wallStartCornerId),
+        )
+    )
+}
+
+function hasIncreasingPointNumbers({
+    points,
+    lastPointNumber,
+}: StoredRoom): boolean {
+    return points.every(
+        (point, index) =>
+            point.pointNumber <
+            (points.at(index + 1)?.pointNumber ?? lastPointNumber + 1),
+    )
+}
+
+/** The rules for a stored room. Saving and restoring share them, so every saved room is restorable. */
+export const storedRoomSchema: z.ZodType<StoredRoom> = z
+    .object({
+        room: roomSchema,
+        corners: z.array(cornerSchema).min(3).max(MAX_CORNER_COUNT),
+        points: z.array(scanPointSchema).max(MAX_POINT_COUNT),
+        lastPointNumber: z.int32().nonnegative(),
+    })
+    .refine(
+        hasConsistentCorners,
+        'corners must have unique ids, the id of the room and consecutive indexes',
+    )
+    .refine(
+        hasConsistentPoints,
+        'points must have unique ids, and refer to the room and its corners',
+    )
+    .refine(
+        hasIncreasingPointNumbers,
+        'pointNumber must increase and be <= lastPointNumber',
+    )
+
+/** Returns `value` as parsed by `schema`, or throws a `StorageError` with `code`. */
+export function parseOrThrow<Value>(
+    schema: z.ZodType<Value>,
+    value: unknown,
+    code: StorageErrorCode = 'invalidData',
+): Value {
+    const result = schema.safeParse(value)
+    if (!result.success) {
+        throw new StorageError(code, z.prettifyError(result.error))
+    }
+    return result.data
+}

@@ -1,0 +1,115 @@
+import {
+    Directory,
+    File,
+    FileMode,
+    Paths,
+    type FileHandle,
+} from 'expo-file-system'
+import type { AppDirectory, FileService } from '../files'
+
+/** The app's own directory in the cache, followed by those that Expo modules write to. */
+const CACHE_DIRECTORY_NAMES = [
+    'temporary',
+    'Camera',
+    'ImageManipulator',
+    'Print',
+    'DocumentPicker',
+]
+
+function getDirectory(directory: AppDirectory): Directory {
+    return new Directory(
+        directory === 'snapshots' ? Paths.document : Paths.cache,
+        directory,
+    )
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+    if (entry.exists) {
+        entry.delete()
+    }
+}
+
+/** Runs a synchronous native call so that an exception becomes a rejection. */
+function runAsPromise<Result>(call: () => Result): Promise<Result> {
+    return Promise.resolve().then(call)
+}
+
+/** Returns a path in `directory` whose parent exists and at which no file exists. */
+export function prepareDestination(
+    directory: AppDirectory,
+    fileName: string,
+): File {
+    const parent = getDirectory(directory)
+    parent.create({ idempotent: true, intermediates: true })
+    const file = new File(parent, fileName)
+    deleteIfPresent(file)
+    return file
+}
+
+/** Keeps `file` open for the duration of `task`. */
+export async function withFileHandle<Result>(
+    file: File,
+    mode: FileMode,
+    task: (handle: FileHandle) => Promise<Result>,
+): Promise<Result> {
+    const handle = file.open(mode)
+    try {
+        return await task(handle)
+    } finally {
+        handle.close()
+    }
+}
+
+export function createFileService(): FileService {
+    return {
+        getUri: (directory, fileName) =>
+            new File(getDirectory(directory), fileName).uri,
+        listFileNames: (directory) =>
+            runAsPromise(() => {
+                const parent = getDirectory(directory)
+                return parent.exists
+                    ? parent.list().map((entry) => entry.name)
+                    : []
+            }),
+        getSize: (uri) =>
+            runAsPromise(() => {
+                const file = new File(uri)
+                return file.exists ? file.size : null
+            }),
+        readBase64: (uri) => new File(uri).base64(),
+        readBytes: (uri, offset, byteCount) =>
+            withFileHandle(new File(uri), FileMode.ReadOnly, (handle) => {
+                handle.offset = offset
+                return handle.readBytes(byteCount)
+            }),
+        writeFile: async (directory, fileName, content) => {
+            const file = prepareDestination(directory, fileName)
+            await file.write(content)
+            return file.uri
+        },
+        // File.write with `append` uses an iOS API that raises an uncatchable exception on a full disk.
+        writeChunks: async (directory, fileName, produceChunks) => {
+            const file = prepareDestination(directory, fileName)
+            file.create()
+            await withFileHandle(file, FileMode.WriteOnly, (handle) =>
+                produceChunks((chunk) => handle.writeBytes(chunk)),
+            )
+            return file.uri
+        },
+        copyFile: async (sourceUri, directory, fileName) => {
+            const file = prepareDestination(directory, fileName)
+            await new File(sourceUri).copy(file)
+            return file.uri
+        },
+        deleteFile: (uri) =>
+            runAsPromise(() => {
+                deleteIfPresent(new File(uri))
+            }),
+        deleteTemporaryFiles: () =>
+            runAsPromise(() => {
+                for (const name of CACHE_DIRECTORY_NAMES) {
+                    deleteIfPresent(new Directory(Paths.cache, name))
+                }
+            }),
+    }
+}

@@ -1,0 +1,111 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import { Directory, File, FileMode } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
+import { z } from 'zod'
+import type { SharedFile, SharingService } from '../sharing'
+import { prepareDestination, withFileHandle } from './files'
+
+const COPY_CHUNK_BYTES = 1024 * 1024
+
+const UNIFORM_TYPE_IDENTIFIERS: Record<SharedFile['mimeType'], string> = {
+    'application/pdf': 'com.adobe.pdf',
+    'application/zip': 'public.zip-archive',
+    'text/csv': 'public.comma-separated-values-text',
+}
+
+/** Android's document providers report a zip file as any of these. */
+const ZIP_MIME_TYPES = [
+    'application/zip',
+    'application/x-zip-compressed',
+    'application/octet-stream',
+]
+
+/** The rejection of a cancelled directory picker, on iOS and on Android. */
+const cancellationSchema = z.object({
+    code: z.enum(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED']),
+})
+
+async function pickDirectory(): Promise<Directory | null> {
+    try {
+        return await Directory.pickDirectoryAsync()
+    } catch (error) {
+        if (cancellationSchema.safeParse(error).success) {
+            return null
+        }
+        throw error
+    }
+}
+
+/** Android numbers a duplicate name itself, whereas `createFile` throws on iOS. */
+function findUnusedFileName(directory: Directory, fileName: string): string {
+    if (Platform.OS === 'android') {
+        return fileName
+    }
+    let candidate = fileName
+    let copyNumber = 1
+    while (new File(directory, candidate).exists) {
+        copyNumber += 1
+        candidate = fileName.replace(/\.\w+$|$/, ` (${copyNumber})$&`)
+    }
+    return candidate
+}
+
+function copyContent(source: File, destination: File): Promise<void> {
+    return withFileHandle(source, FileMode.ReadOnly, (reader) =>
+        withFileHandle(destination, FileMode.WriteOnly, async (writer) => {
+            let chunk = await reader.readBytes(COPY_CHUNK_BYTES)
+            while (chunk.length > 0) {
+                await writer.writeBytes(chunk)
+                chunk = await reader.readBytes(COPY_CHUNK_BYTES)
+            }
+        }),
+    )
+}
+
+export function createSharingService(): SharingService {
+    return {
+        shareFile: ({ uri, fileName, mimeType }) =>
+            shareAsync(uri, {
+                mimeType,
+                UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType],
+                dialogTitle: fileName,
+            }),
+        saveFile: async ({ uri, fileName, mimeType }) => {
+            const directory = await pickDirectory()
+            if (!directory) {
+                return 'cancelled'
+            }
+            // Android returns a content:// tree, to which a name cannot be joined.
+            const destination = directory.createFile(
+                findUnusedFileName(directory, fileName),
+                mimeType,
+            )
+            try {
+                await copyContent(new File(uri), destination)
+            } catch (error) {
+                destination.delete()
+                throw error
+            }
+            return 'saved'
+        },
+        pickZipFile: async () => {
+            // Android's picker copies on the main thread, whereas File.copy runs in the background.
+            const copyToCacheDirectory = Platform.OS !== 'android'
+            const result = await getDocumentAsync({
+                type: ZIP_MIME_TYPES,
+                copyToCacheDirectory,
+            })
+            if (result.canceled) {
+                return null
+            }
+            const [{ uri }] = result.assets
+            if (copyToCacheDirectory) {
+                return uri
+            }
+            const copy = prepareDestination('temporary', 'picked.zip')
+            await new File(uri).copy(copy)
+            return copy.uri
+        },
+    }
+}
