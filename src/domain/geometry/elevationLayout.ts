@@ -1,0 +1,232 @@
+import { max, range } from 'd3-array'
+import type { RoomDetail, ScanPoint } from '../room'
+import {
+    estimateTextWidth,
+    type CanvasPosition,
+    type CanvasRect,
+} from './canvasLayout'
+import { LABEL_FONT_SIZE } from './dimensionLayout'
+import { computeMarkers, type Marker } from './markerLayout'
+import { STUD_WIDTH_CM, type StudEstimate } from './studs'
+import { computeWallOffsetCm, type Wall } from './walls'
+
+const DEFAULT_WALL_HEIGHT_CM = 250
+/** The space around the frame for markers on its edge. */
+const FRAME_PADDING = 22
+/** Very long and very short walls are stretched to this extent, so that their markers stay apart. */
+const MIN_FRAME_EXTENT = 120
+const MIN_STUD_WIDTH = 5
+/** The distance from the floor to the first row of tick texts, which exceeds a marker's radius. */
+const TICK_TEXT_OFFSET = 23
+const TICK_ROW_HEIGHT = 15
+const TICK_ROW_COUNT = 2
+const TICK_TEXT_GAP = 6
+const UNKNOWN_HEIGHT_ROW_HEIGHT = 40
+
+interface ElevationOptions {
+    wall: Wall
+    estimate: StudEstimate
+    width: number
+    maxFrameHeight: number
+    formatLengthValue: (
+        lengthCm: number,
+        options: { isApproximate: boolean },
+    ) => string
+}
+
+/** A distance from the left corner. `text` is centred on `x`, `y`. */
+interface Tick extends CanvasPosition {
+    text: string
+}
+
+export interface ElevationLayout {
+    height: number
+    /** The wall seen from inside the room. Its bottom edge is the floor. */
+    frame: CanvasRect
+    /** SVG path data of the measured studs, to fill. */
+    studPath: string
+    /** SVG path data of the inferred stud positions, to stroke with dashes. */
+    nextScanPath: string
+    /** SVG path data of the caution bands, to fill. */
+    cautionPath: string
+    /** SVG path data of the tick marks, to stroke. */
+    tickPath: string
+    ticks: Tick[]
+    markers: Marker[]
+    /** The strip that holds the points without a height. Its caption starts at `caption`. */
+    unknownHeightRow: (CanvasRect & { caption: CanvasPosition }) | null
+}
+
+interface TickCandidate {
+    offsetCm: number
+    isApproximate: boolean
+}
+
+function createRectPath(
+    left: number,
+    top: number,
+    right: number,
+    bottom: number,
+): string {
+    return `M${left.toFixed(1)},${top.toFixed(1)}H${right.toFixed(1)}V${bottom.toFixed(1)}H${left.toFixed(1)}Z`
+}
+
+function computeFrame(
+    wallHeightCm: number,
+    { wall, width, maxFrameHeight }: ElevationOptions,
+): CanvasRect {
+    const pixelsPerCm = Math.min(
+        (width - 2 * FRAME_PADDING) / wall.lengthCm,
+        maxFrameHeight / wallHeightCm,
+    )
+    const frameWidth = Math.max(wall.lengthCm * pixelsPerCm, MIN_FRAME_EXTENT)
+    return {
+        x: (width - frameWidth) / 2,
+        y: FRAME_PADDING,
+        width: frameWidth,
+        height: Math.max(wallHeightCm * pixelsPerCm, MIN_FRAME_EXTENT),
+    }
+}
+
+/** Returns the distances to label, most important first. */
+function listTickCandidates(
+    wallPoints: ScanPoint[],
+    { wall, estimate }: ElevationOptions,
+): TickCandidate[] {
+    const createPointCandidate = (point: ScanPoint): TickCandidate => ({
+        offsetCm: computeWallOffsetCm(wall, point),
+        isApproximate: point.positionSource !== 'typed',
+    })
+    return [
+        ...wallPoints
+            .filter(({ pulsing }) => pulsing)
+            .map(createPointCandidate),
+        ...estimate.studs.map(({ offsetCm }) => ({
+            offsetCm,
+            isApproximate: false,
+        })),
+        ...wallPoints.map(createPointCandidate),
+        ...estimate.nextScanOffsetsCm.map((offsetCm) => ({
+            offsetCm,
+            isApproximate: true,
+        })),
+    ]
+}
+
+/** Puts each text in the first row where it overlaps no earlier one, and omits it if there is none. */
+function arrangeTicks(candidates: Omit<Tick, 'y'>[], floorY: number): Tick[] {
+    const ticks: Tick[] = []
+    const rowYValues = range(TICK_ROW_COUNT).map(
+        (rowIndex) => floorY + TICK_TEXT_OFFSET + rowIndex * TICK_ROW_HEIGHT,
+    )
+    for (const { x, text } of candidates) {
+        const hasOverlap = (other: Tick, y: number): boolean => {
+            const textWidth = estimateTextWidth(
+                text + other.text,
+                LABEL_FONT_SIZE,
+            )
+            const minDistance = other.y === y ? textWidth / 2 : 0
+            return Math.abs(other.x - x) < minDistance + TICK_TEXT_GAP
+        }
+        const y = rowYValues.find(
+            (rowY) => !ticks.some((other) => hasOverlap(other, rowY)),
+        )
+        if (y !== undefined) ticks.push({ x, y, text })
+    }
+    return ticks
+}
+
+/** Lays out one wall as seen from inside the room, for the map and for the report. */
+export function computeElevationLayout(
+    { room, points }: Pick<RoomDetail, 'room' | 'points'>,
+    options: ElevationOptions,
+): ElevationLayout {
+    const { wall, estimate, formatLengthValue } = options
+    const wallPoints = points.filter(
+        (point) => point.wallStartCornerId === wall.start.id,
+    )
+    const wallHeightCm = Math.max(
+        room.ceilingHeightCm ?? DEFAULT_WALL_HEIGHT_CM,
+        max(wallPoints, (point) => point.heightCm) ?? 0,
+    )
+    const frame = computeFrame(wallHeightCm, options)
+    const floorY = frame.y + frame.height
+    const clampFraction = (value: number): number =>
+        Math.min(Math.max(value, 0), 1)
+    const computeX = (offsetCm: number): number =>
+        frame.x + frame.width * clampFraction(offsetCm / wall.lengthCm)
+    const computeY = (heightCm: number): number =>
+        floorY - frame.height * clampFraction(heightCm / wallHeightCm)
+    const createColumnPath = (startCm: number, endCm: number): string =>
+        createRectPath(computeX(startCm), frame.y, computeX(endCm), floorY)
+    const createRowPath = (startCm: number, endCm: number): string =>
+        createRectPath(
+            frame.x,
+            computeY(endCm),
+            frame.x + frame.width,
+            computeY(startCm),
+        )
+
+    const ticks = arrangeTicks(
+        [
+            ...listTickCandidates(wallPoints, options),
+            { offsetCm: 0, isApproximate: false },
+            { offsetCm: wall.lengthCm, isApproximate: room.isApproximate },
+        ].map(({ offsetCm, isApproximate }) => ({
+            x: computeX(offsetCm),
+            text: `${isApproximate ? '≈' : ''}${formatLengthValue(offsetCm, { isApproximate })}`,
+        })),
+        floorY,
+    )
+    const axisBottomY = (max(ticks, ({ y }) => y) ?? floorY) + LABEL_FONT_SIZE
+    const row = {
+        ...frame,
+        y: axisBottomY + FRAME_PADDING,
+        height: UNKNOWN_HEIGHT_ROW_HEIGHT,
+        caption: { x: frame.x, y: axisBottomY + FRAME_PADDING / 2 },
+    }
+    const hasUnknownHeight = wallPoints.some((point) => point.heightCm === null)
+    const studWidthCm = Math.max(
+        STUD_WIDTH_CM,
+        (MIN_STUD_WIDTH * wall.lengthCm) / frame.width,
+    )
+
+    return {
+        height: hasUnknownHeight ? row.y + row.height : axisBottomY,
+        frame,
+        studPath: estimate.studs
+            .map(({ offsetCm }) =>
+                createColumnPath(
+                    offsetCm - studWidthCm / 2,
+                    offsetCm + studWidthCm / 2,
+                ),
+            )
+            .join(''),
+        nextScanPath: estimate.nextScanOffsetsCm
+            .map((offsetCm) => `M${computeX(offsetCm)},${frame.y}V${floorY}`)
+            .join(''),
+        cautionPath: estimate.cautionZones
+            .flatMap(({ verticalBand, horizontalBand }) => [
+                createColumnPath(verticalBand.startCm, verticalBand.endCm),
+                horizontalBand
+                    ? createRowPath(
+                          horizontalBand.startCm,
+                          horizontalBand.endCm,
+                      )
+                    : '',
+            ])
+            .join(''),
+        tickPath: ticks
+            .map(({ x }) => `M${x.toFixed(1)},${floorY + 4}v8`)
+            .join(''),
+        ticks,
+        markers: computeMarkers(wallPoints, (point) => ({
+            x: computeX(computeWallOffsetCm(wall, point)),
+            y:
+                point.heightCm === null
+                    ? row.y + row.height / 2
+                    : computeY(point.heightCm),
+        })),
+        unknownHeightRow: hasUnknownHeight ? row : null,
+    }
+}
