@@ -49,7 +49,7 @@ export const MIGRATIONS = [
         FOREIGN KEY (roomId, wallStartCornerId) REFERENCES corners (roomId, id)
     ) STRICT;
 
-    CREATE INDEX scanPointsBySnapshot ON scanPoints (snapshotUri, roomId)
+    CREATE INDEX scanPointsBySnapshot ON scanPoints (snapshotUri)
         WHERE snapshotUri IS NOT NULL;`,
 ]
 

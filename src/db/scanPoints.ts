@@ -36,11 +36,6 @@ export interface PointKey {
     pointId: string
 }
 
-interface SnapshotReference {
-    snapshotUri: string
-    roomId: string
-}
-
 function parseRow<Point>(
     row: Row<Point>,
 ): Omit<Point, 'pulsing'> & { pulsing: boolean } {
@@ -106,13 +101,14 @@ export async function countScanPointsByRoomId(
     return new Map(rows.map((row) => [row.roomId, row.count]))
 }
 
-/** Returns one row for each snapshot that a point refers to. Rooms never share a snapshot. */
-export function selectSnapshotReferences(
+/** Returns the distinct `snapshotUri` values of all points. */
+export async function selectSnapshotNames(
     connection: DatabaseConnection,
-): Promise<SnapshotReference[]> {
-    return connection.selectRows(
-        'SELECT DISTINCT snapshotUri, roomId FROM scanPoints WHERE snapshotUri IS NOT NULL',
+): Promise<string[]> {
+    const rows = await connection.selectRows<{ snapshotUri: string }>(
+        'SELECT DISTINCT snapshotUri FROM scanPoints WHERE snapshotUri IS NOT NULL',
     )
+    return rows.map((row) => row.snapshotUri)
 }
 
 export function insertScanPoints(

@@ -119,3 +119,8 @@ export type PointChanges = Partial<
         | 'note'
     >
 >
+
+/** Returns the distinct `snapshotUri` values of `points`. */
+export function listSnapshotNames(points: readonly ScanPoint[]): string[] {
+    return [...new Set(points.flatMap((point) => point.snapshotUri ?? []))]
+}

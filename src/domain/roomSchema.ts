@@ -1,6 +1,6 @@
 import { z } from 'zod'
+import { validateCorners } from './geometry/validateCorners'
 import {
-    MAX_CORNER_COUNT,
     MAX_POINT_COUNT,
     MAX_POINT_NOTE_LENGTH,
     MAX_ROOM_NAME_LENGTH,
@@ -104,7 +104,12 @@ function hasIncreasingPointNumbers({
 export const storedRoomSchema: z.ZodType<StoredRoom> = z
     .object({
         room: roomSchema,
-        corners: z.array(cornerSchema).min(3).max(MAX_CORNER_COUNT),
+        corners: z
+            .array(cornerSchema)
+            .refine(
+                (corners) => validateCorners(corners) === null,
+                'corners must form a valid outline',
+            ),
         points: z.array(scanPointSchema).max(MAX_POINT_COUNT),
         lastPointNumber: z.int32().nonnegative(),
     })

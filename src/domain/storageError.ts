@@ -1,19 +1,22 @@
-export type StorageErrorCode =
-    | 'roomNotFound'
-    | 'pointNotFound'
-    | 'roomLimit'
-    | 'pointLimit'
-    | 'snapshotLimit'
-    | 'snapshotTooLarge'
-    | 'invalidData'
-    | 'newerDatabase'
-    | 'foreignBackup'
-    | 'truncatedBackup'
-    | 'corruptBackup'
-    | 'newerBackup'
-    | 'backupTooLarge'
-    | 'cancelled'
-    | 'ioFailure'
+export const STORAGE_ERROR_CODES = [
+    'roomNotFound',
+    'pointNotFound',
+    'roomLimit',
+    'pointLimit',
+    'snapshotLimit',
+    'snapshotTooLarge',
+    'invalidData',
+    'newerDatabase',
+    'foreignBackup',
+    'truncatedBackup',
+    'corruptBackup',
+    'newerBackup',
+    'backupTooLarge',
+    'cancelled',
+    'ioFailure',
+] as const
+
+export type StorageErrorCode = (typeof STORAGE_ERROR_CODES)[number]
 
 /** The serializable form of a storage error. `message` is for developers. */
 export interface StorageFailure {

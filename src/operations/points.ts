@@ -3,7 +3,7 @@ import {
     deleteScanPoint,
     insertScanPoints,
     selectScanPoint,
-    selectSnapshotReferences,
+    selectSnapshotNames,
     updateScanPoint,
     type PointKey,
 } from '../db/scanPoints'
@@ -78,10 +78,10 @@ export function saveCameraSpots(
 ): Promise<ScanPoint[]> {
     const { files } = storage
     return storage.runSnapshotTransaction(async (connection) => {
-        const references = await selectSnapshotReferences(connection)
+        const snapshotNames = await selectSnapshotNames(connection)
         assertWithinLimit(
             'snapshotLimit',
-            references.length + 1,
+            snapshotNames.length + 1,
             MAX_SNAPSHOT_COUNT,
         )
         assertWithinLimit(

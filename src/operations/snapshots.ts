@@ -1,4 +1,4 @@
-import { selectSnapshotReferences } from '../db/scanPoints'
+import { selectSnapshotNames } from '../db/scanPoints'
 import { runTransaction } from '../db/transaction'
 import type { DatabaseConnection } from '../services/database'
 import type { FileService } from '../services/files'
@@ -9,12 +9,8 @@ export async function deleteOrphanSnapshots(
     files: FileService,
 ): Promise<void> {
     // BEGIN fails if a failed ROLLBACK left a transaction open, so only committed rows are read.
-    const references = await runTransaction(
-        connection,
-        selectSnapshotReferences,
-    )
     const referencedNames = new Set(
-        references.map((reference) => reference.snapshotUri),
+        await runTransaction(connection, selectSnapshotNames),
     )
     for (const fileName of await files.listFileNames('snapshots')) {
         if (!referencedNames.has(fileName)) {

@@ -1,6 +1,18 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react'
+import type { RestorePlan } from '../domain/backup'
 import { toStorageFailure, type StorageFailure } from '../domain/storageError'
 import type { RoomDetail, RoomSummary, ScanPoint } from '../domain/room'
+import {
+    createBackup,
+    getStorageTotals,
+    type StorageTotals,
+} from '../operations/backup/createBackup'
+import type { ProgressOptions } from '../operations/backup/progress'
+import {
+    planRestore,
+    restoreBackup,
+    type RestoreRequest,
+} from '../operations/backup/restoreBackup'
 import type { RoomStorage } from '../operations/openRoomStorage'
 import {
     addPoint,
@@ -16,6 +28,7 @@ import {
     renameRoom,
     saveRoom,
 } from '../operations/rooms'
+import type { SharedFile } from '../services/sharing'
 import type { StoreDependencies } from './dependencies'
 
 type StorageQuery = (storage: RoomStorage) => Promise<unknown>
@@ -117,6 +130,20 @@ export const roomsApi = createApi({
             query: createQuery(deleteAllData),
             invalidatesTags: ['RoomList', 'Room'],
         }),
+        getStorageTotals: build.query<StorageTotals, undefined>({
+            query: createQuery(getStorageTotals),
+            providesTags: ['RoomList'],
+        }),
+        createBackup: build.mutation<SharedFile, ProgressOptions>({
+            query: createQuery(createBackup),
+        }),
+        planRestore: build.mutation<RestorePlan, RestoreRequest>({
+            query: createQuery(planRestore),
+        }),
+        restoreBackup: build.mutation<RestorePlan, RestoreRequest>({
+            query: createQuery(restoreBackup),
+            invalidatesTags: ['RoomList', 'Room'],
+        }),
     }),
 })
 
@@ -131,4 +158,8 @@ export const {
     useUpdatePointMutation,
     useDeletePointMutation,
     useDeleteAllDataMutation,
+    useGetStorageTotalsQuery,
+    useCreateBackupMutation,
+    usePlanRestoreMutation,
+    useRestoreBackupMutation,
 } = roomsApi

@@ -1,0 +1,131 @@
+import { sum } from 'd3-array'
+import { format } from 'date-fns/format'
+import { strToU8 } from 'fflate'
+import { countRooms, selectRooms } from '../../db/rooms'
+import {
+    countScanPointsByRoomId,
+    selectSnapshotNames,
+} from '../../db/scanPoints'
+import { selectStoredRoom } from '../../db/storedRooms'
+import {
+    createManifest,
+    getRoomEntryName,
+    getSnapshotEntryName,
+    MANIFEST_ENTRY_NAME,
+} from '../../domain/backup'
+import { listSnapshotNames } from '../../domain/room'
+import { parseOrThrow, storedRoomSchema } from '../../domain/roomSchema'
+import type { DatabaseConnection } from '../../services/database'
+import type { FileService } from '../../services/files'
+import type { SharedFile } from '../../services/sharing'
+import type { RoomStorage } from '../openRoomStorage'
+import { ignoreCleanupFailure } from '../snapshots'
+import {
+    createStepOptions,
+    reportProgress,
+    type ProgressOptions,
+} from './progress'
+import { createZipWriter, type ZipWriter } from './zipWriter'
+
+export interface StorageTotals {
+    roomCount: number
+    pointCount: number
+    snapshotCount: number
+}
+
+/** Adds the snapshots whose files exist, and returns the names of the others. */
+async function writeSnapshots(
+    zip: ZipWriter,
+    files: FileService,
+    names: string[],
+    options: ProgressOptions,
+): Promise<string[]> {
+    const missingNames: string[] = []
+    for (const [index, name] of names.entries()) {
+        reportProgress(options, index / names.length)
+        const uri = files.getUri('snapshots', name)
+        const size = await files.getSize(uri)
+        if (size === null) {
+            missingNames.push(name)
+        } else {
+            await zip.addEntry(
+                getSnapshotEntryName(name),
+                await files.readBytes(uri, 0, size),
+            )
+        }
+    }
+    reportProgress(options, 1)
+    return missingNames
+}
+
+async function writeArchive(
+    zip: ZipWriter,
+    connection: DatabaseConnection,
+    files: FileService,
+    options: ProgressOptions,
+): Promise<void> {
+    const rooms = await selectRooms(connection)
+    const missingSnapshotNames: string[] = []
+    for (const [index, { id }] of rooms.entries()) {
+        // Applying the schema of a restore guarantees that the file can be restored.
+        const storedRoom = parseOrThrow(
+            storedRoomSchema,
+            await selectStoredRoom(connection, id),
+        )
+        await zip.addEntry(
+            getRoomEntryName(index),
+            strToU8(JSON.stringify(storedRoom)),
+        )
+        const roomOptions = createStepOptions(options, index, rooms.length)
+        const snapshotNames = listSnapshotNames(storedRoom.points)
+        missingSnapshotNames.push(
+            ...(await writeSnapshots(zip, files, snapshotNames, roomOptions)),
+        )
+    }
+    const manifest = createManifest({
+        createdAt: new Date().toISOString(),
+        roomCount: rooms.length,
+        missingSnapshotNames,
+    })
+    await zip.addEntry(MANIFEST_ENTRY_NAME, strToU8(JSON.stringify(manifest)))
+    await zip.close()
+}
+
+/** Returns the amount of data that a backup would hold. */
+export function getStorageTotals(storage: RoomStorage): Promise<StorageTotals> {
+    return storage.runExclusive(async (connection) => ({
+        roomCount: await countRooms(connection),
+        pointCount: sum((await countScanPointsByRoomId(connection)).values()),
+        snapshotCount: (await selectSnapshotNames(connection)).length,
+    }))
+}
+
+/** Writes all rooms to a temporary zip file, with one room and one photo in memory at a time. */
+export function createBackup(
+    storage: RoomStorage,
+    options: ProgressOptions = {},
+): Promise<SharedFile> {
+    const { files } = storage
+    const fileName = `Wallgauss-backup-${format(new Date(), 'yyyy-MM-dd')}.zip`
+    return storage.runExclusive(async (connection) => {
+        try {
+            const uri = await files.writeChunks(
+                'temporary',
+                fileName,
+                (writeChunk) =>
+                    writeArchive(
+                        createZipWriter(writeChunk),
+                        connection,
+                        files,
+                        options,
+                    ),
+            )
+            return { uri, fileName, mimeType: 'application/zip' }
+        } catch (error) {
+            await ignoreCleanupFailure(
+                files.deleteFile(files.getUri('temporary', fileName)),
+            )
+            throw error
+        }
+    })
+}
