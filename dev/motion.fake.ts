@@ -1,0 +1,124 @@
+import type { Sample } from '../src/domain/signal/sample'
+import type { MotionService } from '../src/services/motion'
+import type { Unsubscribe } from '../src/services/subscription'
+import { type Control, createControl } from './control'
+import type { FakeMagnetometer } from './magnetometer.fake'
+import type { WallSimulator } from './simulator/wallSimulator'
+import {
+    type SimulatedWalk,
+    simulateWalk,
+    WALK_SAMPLE_INTERVAL_MS,
+} from './simulator/walkSimulator'
+
+const LATE_PEDOMETER_DELAY_MS = 10_000
+
+export const WALK_SCENARIOS = {
+    rectangle: [
+        { headingDegrees: 90, stepCount: 6 },
+        { headingDegrees: 180, stepCount: 4 },
+        { headingDegrees: 270, stepCount: 6 },
+        { headingDegrees: 0, stepCount: 4 },
+    ],
+    'l-shape-with-compass-errors': [
+        { headingDegrees: 98, stepCount: 7 },
+        { headingDegrees: 169, stepCount: 4 },
+        { headingDegrees: 281, stepCount: 3 },
+        { headingDegrees: 192, stepCount: 3 },
+        { headingDegrees: 259, stepCount: 4 },
+        { headingDegrees: 355, stepCount: 7 },
+    ],
+}
+
+type WalkScenarioName = keyof typeof WALK_SCENARIOS
+
+export interface FakeMotion extends MotionService {
+    readonly controls: {
+        walkScenario: Control<WalkScenarioName>
+        accelerometer: Control<'available' | 'missing' | 'stalled'>
+        pedometer: Control<
+            'immediate' | 'late' | 'silent' | 'denied' | 'failing'
+        >
+    }
+}
+
+function subscribeToClock(listener: (elapsedMs: number) => void): Unsubscribe {
+    const startedAtMs = performance.now()
+    const timer = setInterval(() => {
+        listener(performance.now() - startedAtMs)
+    }, WALK_SAMPLE_INTERVAL_MS)
+    return () => {
+        clearInterval(timer)
+    }
+}
+
+function createStream(readSample: (timeMs: number) => Sample): WallSimulator {
+    let timeMs = 0
+    return {
+        readSamplesUntil: (endMs) => {
+            const samples: Sample[] = []
+            for (; timeMs < endMs; timeMs += WALK_SAMPLE_INTERVAL_MS)
+                samples.push(readSample(timeMs))
+            return samples
+        },
+    }
+}
+
+/** Each acceleration subscription walks the selected room once, and turns `magnetometer` with it. */
+export function createFakeMotion(magnetometer: FakeMagnetometer): FakeMotion {
+    const controls = {
+        walkScenario: createControl(
+            Object.keys(WALK_SCENARIOS) as WalkScenarioName[],
+        ),
+        accelerometer: createControl(['available', 'missing', 'stalled']),
+        pedometer: createControl([
+            'immediate',
+            'late',
+            'silent',
+            'denied',
+            'failing',
+        ]),
+    }
+
+    function createWalk(): SimulatedWalk {
+        return simulateWalk(WALK_SCENARIOS[controls.walkScenario.getValue()])
+    }
+
+    return {
+        controls,
+        isAccelerometerAvailable: () =>
+            Promise.resolve(controls.accelerometer.getValue() !== 'missing'),
+        subscribeToAcceleration: (listener) => {
+            const walk = createWalk()
+            const stream = createStream((timeMs) =>
+                walk.readAcceleration(timeMs),
+            )
+            magnetometer.overrideStream(() =>
+                createStream((timeMs) => walk.readField(timeMs)),
+            )
+            const unsubscribe = subscribeToClock((elapsedMs) => {
+                const samples = stream.readSamplesUntil(elapsedMs)
+                if (controls.accelerometer.getValue() !== 'available') return
+                for (const sample of samples) listener(sample)
+            })
+            return () => {
+                unsubscribe()
+                magnetometer.overrideStream(null)
+            }
+        },
+        requestPedometerAccess: () =>
+            controls.pedometer.getValue() === 'failing'
+                ? Promise.reject(new Error('Simulated pedometer failure'))
+                : Promise.resolve(controls.pedometer.getValue() !== 'denied'),
+        subscribeToStepCount: (listener) => {
+            const walk = createWalk()
+            return subscribeToClock((elapsedMs) => {
+                const state = controls.pedometer.getValue()
+                if (state === 'immediate') listener(walk.countSteps(elapsedMs))
+                if (state === 'late')
+                    listener(
+                        walk.countSteps(elapsedMs - LATE_PEDOMETER_DELAY_MS),
+                    )
+            })
+        },
+    }
+}

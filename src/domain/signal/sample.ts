@@ -1,0 +1,24 @@
+import { computeMagnitude, type Vector3 } from './vector'
+
+/** The smallest full-scale range per axis among common phone magnetometers. */
+const SATURATION_UT = 1200
+
+/** One sensor event: µT from the magnetometer, m/s² from the accelerometer. */
+export interface Sample extends Vector3 {
+    /** Milliseconds on the sensor's clock, which is unrelated to `Date.now()`. */
+    t: number
+    mag: number
+}
+
+export function createSample(t: number, { x, y, z }: Vector3): Sample {
+    return { t, x, y, z, mag: computeMagnitude({ x, y, z }) }
+}
+
+/** Returns false for non-finite values, and for the zero vector that iOS emits until it is ready. */
+export function isValidSample({ t, mag }: Sample): boolean {
+    return Number.isFinite(t) && Number.isFinite(mag) && mag > 0
+}
+
+export function isFieldSaturated({ x, y, z }: Vector3): boolean {
+    return Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) >= SATURATION_UT
+}
