@@ -1,3 +1,45 @@
 import type { savePoint as english } from '../en/savePoint'
 
-export const savePoint: typeof english = {}
+export const savePoint: typeof english = {
+    title: 'Wo ist es?',
+    editTitle: 'Punkt {{pointNumber}} bearbeiten',
+    picker: {
+        title: 'Raum wählen',
+        open: 'Raum: {{roomName}}',
+        newRoom: 'Neuer Raum',
+    },
+    noRooms: {
+        title: 'Noch keine Räume',
+        description:
+            'Lege zuerst den Raum an. Dein Messwert bleibt erhalten, und du kommst hierher zurück.',
+    },
+    noReading: {
+        title: 'Kein Messwert zum Speichern',
+        action: 'Zum Scannen',
+    },
+    pointNotFound: { title: 'Punkt nicht gefunden', action: 'Raum anzeigen' },
+    chooseWall: 'Wand wählen',
+    chooseWallHint: 'Öffnet die Liste der Wände',
+    hints: {
+        empty: 'Tippe auf den Plan oder gib Maße ein.',
+        approximate: '≈ Ungefähr, bis du das Maß eingibst.',
+        typed: 'Wird als gemessen gespeichert.',
+    },
+    fields: {
+        offset: 'Ab linker Ecke',
+        fromWest: 'Von Westen',
+        fromNorth: 'Von Norden',
+        height: 'Höhe',
+        note: 'Notiz (optional)',
+    },
+    errors: {
+        outsideRoom: 'Punkt außerhalb des Raums',
+        noPosition: 'Tippe zuerst auf den Plan oder wähle eine Wand',
+        noteTooLong: 'Eine Notiz kann bis zu {{maxLength}} Zeichen haben',
+        saveFailed: 'Der Punkt wurde nicht gespeichert. {{cause}}',
+    },
+    save: 'Punkt speichern',
+    saved: 'Punkt {{pointNumber}} in {{roomName}} gespeichert',
+    showMap: 'Zum Plan',
+    updated: 'Punkt {{pointNumber}} geändert',
+}

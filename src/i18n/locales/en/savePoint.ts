@@ -1,1 +1,43 @@
-export const savePoint = {}
+export const savePoint = {
+    title: 'Where is it?',
+    editTitle: 'Edit point {{pointNumber}}',
+    picker: {
+        title: 'Choose a room',
+        open: 'Room: {{roomName}}',
+        newRoom: 'New room',
+    },
+    noRooms: {
+        title: 'No rooms yet',
+        description:
+            'Outline the room first. Your reading is kept, and you come back here.',
+    },
+    noReading: {
+        title: 'No reading to save',
+        action: 'Go to Scan',
+    },
+    pointNotFound: { title: 'Point not found', action: 'Show the room' },
+    chooseWall: 'Choose a wall',
+    chooseWallHint: 'Opens the list of walls',
+    hints: {
+        empty: 'Tap the map, or type what you measured.',
+        approximate: '≈ Approximate until you type the distance.',
+        typed: 'Saved as a measured position.',
+    },
+    fields: {
+        offset: 'From left corner',
+        fromWest: 'From the west',
+        fromNorth: 'From the north',
+        height: 'Height',
+        note: 'Note (optional)',
+    },
+    errors: {
+        outsideRoom: 'Point outside room',
+        noPosition: 'Tap the map or choose a wall first',
+        noteTooLong: 'A note can have up to {{maxLength}} characters',
+        saveFailed: 'Could not save the point. {{cause}}',
+    },
+    save: 'Save point',
+    saved: 'Point {{pointNumber}} saved to {{roomName}}',
+    showMap: 'Show map',
+    updated: 'Point {{pointNumber}} updated',
+}

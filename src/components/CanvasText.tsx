@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react'
+import { Text, type TextProps } from 'react-native-svg'
+import { LABEL_FONT_SIZE } from '../domain/geometry/dimensionLayout'
+import { useAppTheme } from '../theme/theme'
+import { FONT_FAMILIES } from '../theme/typography'
+
+/** Half of Inter's cap height, as a fraction of the font size. */
+const BASELINE_OFFSET = 0.36
+
+interface Props extends Pick<
+    TextProps,
+    'x' | 'fill' | 'textAnchor' | 'transform'
+> {
+    readonly y?: number
+    readonly fontSize?: number
+    readonly isBold?: boolean
+    readonly children: string | number
+}
+
+/** SVG text that is centred vertically on `y`. */
+export function CanvasText({
+    y = 0,
+    fontSize = LABEL_FONT_SIZE,
+    isBold,
+    ...textProps
+}: Props): ReactNode {
+    const { colors } = useAppTheme()
+    return (
+        <Text
+            y={y + fontSize * BASELINE_OFFSET}
+            fontFamily={FONT_FAMILIES[isBold ? 'semiBold' : 'regular']}
+            fontSize={fontSize}
+            textAnchor="middle"
+            fill={colors.onSurfaceVariant}
+            {...textProps}
+        />
+    )
+}
