@@ -28,7 +28,7 @@ interface FormatterOptions {
 }
 
 interface LengthOptions {
-    /** Rounds to 1 cm or 1/2 in and prefixes "≈". */
+    /** Rounds a length to 1 cm or 1/2 in, and prefixes "≈" to a value that has a unit. */
     isApproximate?: boolean
 }
 
@@ -41,7 +41,7 @@ interface NumberFormatters {
     /** `3.1` in English, `3,1` in German. */
     formatNumber: (value: number, fractionDigits: number) => string
     /** `166.5` or `65 9/16`, which `parseLength` accepts. */
-    formatLengthValue: (lengthCm: number) => string
+    formatLengthValue: (lengthCm: number, options?: LengthOptions) => string
     /** `166.5 cm`, `65 9/16 in` or `≈ 167 cm`. */
     formatLength: (lengthCm: number, options?: LengthOptions) => string
     /** `12.0 m²` or `129.2 ft²`. */
@@ -74,9 +74,9 @@ export type Formatters = NumberFormatters & WallFormatters & DateFormatters
 function formatQuantity(
     value: string,
     unit: string,
-    isApproximate = false,
+    options?: LengthOptions,
 ): string {
-    const prefix = isApproximate ? '≈ ' : ''
+    const prefix = options?.isApproximate ? '≈ ' : ''
     return `${prefix}${value} ${unit}`.replace(/ /g, '\u00a0')
 }
 
@@ -93,25 +93,29 @@ function createNumberFormatters({
         localizeNumber(
             Number(value.toFixed(fractionDigits)).toFixed(fractionDigits),
         )
+    const formatLengthValue = (
+        lengthCm: number,
+        options?: LengthOptions,
+    ): string =>
+        localizeNumber(
+            formatLengthNumber(lengthCm, units, options?.isApproximate),
+        )
 
     return {
         lengthUnit,
         formatNumber,
-        formatLengthValue: (lengthCm) =>
-            localizeNumber(formatLengthNumber(lengthCm, units)),
-        formatLength: (lengthCm, { isApproximate } = {}) =>
+        formatLengthValue,
+        formatLength: (lengthCm, options) =>
             formatQuantity(
-                localizeNumber(
-                    formatLengthNumber(lengthCm, units, isApproximate),
-                ),
+                formatLengthValue(lengthCm, options),
                 lengthUnit,
-                isApproximate,
+                options,
             ),
-        formatArea: (areaCm2, { isApproximate } = {}) =>
+        formatArea: (areaCm2, options) =>
             formatQuantity(
                 formatNumber(areaCm2 / CM2_PER_AREA_UNIT[units], 1),
                 t(`measure.areaUnits.${units}`),
-                isApproximate,
+                options,
             ),
         formatMicrotesla: (valueUt) =>
             formatQuantity(formatNumber(valueUt, 1), 'µT'),

@@ -1,9 +1,9 @@
 import { sum } from 'd3-array'
 import type { PlanPosition } from '../room'
 
-const RADIANS_PER_DEGREE = Math.PI / 180
-/** Absorbs floating-point error in positions that lie exactly on a wall. */
-const POSITION_TOLERANCE_CM = 0.01
+export const RADIANS_PER_DEGREE = Math.PI / 180
+/** Absorbs floating-point error in a position or length that is exactly at a limit. */
+export const POSITION_TOLERANCE_CM = 0.01
 
 export interface BoundingBox {
     minXCm: number

@@ -1,13 +1,16 @@
-import { segment } from '@flatten-js/core'
+import { segment, type Segment } from '@flatten-js/core'
 import { MAX_CORNER_COUNT, type PlanPosition } from '../room'
+import {
+    computeBoundingBox,
+    POSITION_TOLERANCE_CM,
+    type BoundingBox,
+} from './plan'
 import { computeWallDistanceCm, computeWalls, type Wall } from './walls'
 
 export const MIN_CORNER_COUNT = 3
 export const MIN_WALL_LENGTH_CM = 10
 export const MAX_WALL_LENGTH_CM = 5000
 
-/** Absorbs floating-point error in a wall whose length is exactly at a limit. */
-const LENGTH_TOLERANCE_CM = 0.001
 /** A corner that is closer than this to another wall touches it. */
 const CONTACT_DISTANCE_CM = 0.05
 
@@ -21,8 +24,8 @@ type PlanWall = Wall<PlanPosition>
 
 export function isWallLengthValid(lengthCm: number): boolean {
     return (
-        lengthCm >= MIN_WALL_LENGTH_CM - LENGTH_TOLERANCE_CM &&
-        lengthCm <= MAX_WALL_LENGTH_CM + LENGTH_TOLERANCE_CM
+        lengthCm >= MIN_WALL_LENGTH_CM - POSITION_TOLERANCE_CM &&
+        lengthCm <= MAX_WALL_LENGTH_CM + POSITION_TOLERANCE_CM
     )
 }
 
@@ -36,32 +39,44 @@ function hasCornerContact(wall: PlanWall, other: PlanWall): boolean {
     )
 }
 
-/** Returns the walls that cross, touch or overlap another wall. */
-function findIntersectingWalls(walls: readonly PlanWall[]): PlanWall[] {
-    const segments = walls.map(({ start, end }) =>
-        segment(start.xCm, start.yCm, end.xCm, end.yCm),
-    )
+function createSegment({ start, end }: PlanWall): Segment {
+    return segment(start.xCm, start.yCm, end.xCm, end.yCm)
+}
 
-    function hasIntersection(wall: PlanWall, other: PlanWall): boolean {
-        if (hasCornerContact(wall, other) || hasCornerContact(other, wall)) {
-            return true
-        }
-        const isAdjacent = wall.end === other.start || wall.start === other.end
-        return (
-            !isAdjacent &&
-            segments[wall.index].intersect(segments[other.index]).length > 0
-        )
+/** Returns true if the walls cross, touch or overlap, other than at a corner that they share. */
+function hasIntersection(wall: PlanWall, other: PlanWall): boolean {
+    if (hasCornerContact(wall, other) || hasCornerContact(other, wall)) {
+        return true
     }
+    const isAdjacent = wall.end === other.start || wall.start === other.end
+    return (
+        !isAdjacent &&
+        createSegment(wall).intersect(createSegment(other)).length > 0
+    )
+}
 
-    const intersectingWalls = new Set(
-        walls.flatMap((wall) =>
-            walls
-                .slice(wall.index + 1)
-                .filter((other) => hasIntersection(wall, other))
-                .flatMap((other) => [wall, other]),
+function hasBoxContact(box: BoundingBox, other: BoundingBox): boolean {
+    return (
+        box.minXCm - other.maxXCm < CONTACT_DISTANCE_CM &&
+        other.minXCm - box.maxXCm < CONTACT_DISTANCE_CM &&
+        box.minYCm - other.maxYCm < CONTACT_DISTANCE_CM &&
+        other.minYCm - box.maxYCm < CONTACT_DISTANCE_CM
+    )
+}
+
+function findIntersectingWalls(walls: readonly PlanWall[]): PlanWall[] {
+    // This runs on each keystroke, so bounding boxes exclude most pairs first.
+    const boxes = walls.map(({ start, end }) =>
+        computeBoundingBox([start, end]),
+    )
+    return walls.filter((wall) =>
+        walls.some(
+            (other) =>
+                other !== wall &&
+                hasBoxContact(boxes[wall.index], boxes[other.index]) &&
+                hasIntersection(wall, other),
         ),
     )
-    return walls.filter((wall) => intersectingWalls.has(wall))
 }
 
 function createWallError(

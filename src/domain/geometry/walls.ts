@@ -25,11 +25,13 @@ export interface Wall<Vertex extends PlanPosition = Corner> {
 /**
  * Returns the wall from each corner to the next, for either winding.
  * Repeated sides are numbered clockwise from the first corner.
+ *
+ * @param isStartLeft - Overrides the winding, which is undefined for an outline that crosses itself.
  */
 export function computeWalls<Vertex extends PlanPosition>(
     corners: readonly Vertex[],
+    isStartLeft = isClockwise(corners),
 ): Wall<Vertex>[] {
-    const isStartLeft = isClockwise(corners)
     const walls = corners.map((start, index) => {
         const end = corners[(index + 1) % corners.length]
         const [left, right] = isStartLeft ? [start, end] : [end, start]
