@@ -1,0 +1,25 @@
+import { describe, expect, it, jest } from '@jest/globals'
+import { impactAsync, notificationAsync } from 'expo-haptics'
+import { createHapticsService } from './haptics'
+
+jest.mock('expo-haptics')
+
+describe('vibrate', () => {
+    it('plays a pulse as a medium impact', async () => {
+        await createHapticsService().vibrate('pulse')
+
+        expect(impactAsync).toHaveBeenLastCalledWith('medium')
+    })
+
+    it.each([
+        ['peak', 'success'],
+        ['warning', 'warning'],
+    ] as const)(
+        'plays the %s cue as the %s notification',
+        async (cue, expectedType) => {
+            await createHapticsService().vibrate(cue)
+
+            expect(notificationAsync).toHaveBeenLastCalledWith(expectedType)
+        },
+    )
+})
