@@ -1,3 +1,64 @@
 import type { backup as english } from '../en/backup'
 
-export const backup: typeof english = {}
+export const backup: typeof english = {
+    title: 'Backup',
+    privacyNote:
+        'Deine Räume gibt es nur auf diesem Handy, und sein Cloud-Backup lässt sie aus. Nimm diese Datei mit, wenn du das Handy wechselst. Sie ist nicht verschlüsselt, bewahre sie also privat auf.',
+    totals: { rooms: 'Räume', points: 'Punkte', photos: 'Fotos' },
+    create: {
+        title: 'Sichern',
+        description: 'Eine Zip-Datei mit all deinen Räumen, Punkten und Fotos.',
+        empty: 'Sobald du einen Raum hast, kannst du ihn hier sichern.',
+        save: 'Speichern',
+        saveHint: 'Speichert ein Backup in einem Ordner deiner Wahl',
+        share: 'Teilen',
+        shareHint: 'Sendet ein Backup an eine andere App',
+        saved: 'Backup gespeichert',
+    },
+    restore: {
+        title: 'Wiederherstellen',
+        description:
+            'Du siehst vorher, was sich ändert. Neuere Räume auf diesem Handy werden nie überschrieben.',
+        choose: 'Backup-Datei wählen',
+        sizeLimit: 'Zip-Dateien bis {{gigabytes, number}} GB',
+        restored_one: '{{count}} Raum wiederhergestellt',
+        restored_other: '{{count}} Räume wiederhergestellt',
+        viewRooms: 'Ansehen',
+    },
+    progress: {
+        creating: 'Backup wird erstellt',
+        checking: 'Backup wird geprüft',
+        restoring: 'Räume werden wiederhergestellt',
+        percent: '{{percent}}\u00a0%',
+        hint: 'Lass Wallgauss geöffnet.',
+    },
+    plan: {
+        title: 'Dieses Backup wiederherstellen?',
+        emptyTitle: 'Nichts Neues im Backup',
+        date: 'Backup vom {{date}}',
+        confirm: 'Wiederherstellen',
+        add_one: '{{count}} Raum wird hinzugefügt',
+        add_other: '{{count}} Räume werden hinzugefügt',
+        replace_one: '{{count}} Raum wird durch seine neuere Version ersetzt',
+        replace_other:
+            '{{count}} Räume werden durch ihre neueren Versionen ersetzt',
+        skipOlder_one:
+            '{{count}} Raum wird übersprungen: auf diesem Handy neuer',
+        skipOlder_other:
+            '{{count}} Räume werden übersprungen: auf diesem Handy neuer',
+        skipUnchanged_one: '{{count}} Raum wird übersprungen: schon vorhanden',
+        skipUnchanged_other:
+            '{{count}} Räume werden übersprungen: schon vorhanden',
+        removedPoints_one:
+            'Beim Ersetzen wird {{count}} Punkt gelöscht, der nicht im Backup ist.',
+        removedPoints_other:
+            'Beim Ersetzen werden {{count, number}} Punkte gelöscht, die nicht im Backup sind.',
+    },
+    errors: {
+        create: 'Backup fehlgeschlagen',
+        restore: 'Wiederherstellen fehlgeschlagen',
+        unchanged: 'Deine Räume wurden nicht verändert.',
+        export: 'Das Backup ließ sich dort nicht speichern oder teilen. Versuche einen anderen Ordner oder eine andere App.',
+        pick: 'Die Datei ließ sich nicht öffnen. Liegt sie in einer Cloud, lade sie zuerst herunter. Prüfe, ob der Speicher des Handys voll ist.',
+    },
+}

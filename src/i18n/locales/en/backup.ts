@@ -1,1 +1,59 @@
-export const backup = {}
+export const backup = {
+    title: 'Back up and restore',
+    privacyNote:
+        'Your rooms exist only on this phone, and its cloud backup leaves them out. To move to a new phone, take this file with you. It is not encrypted, so keep it somewhere private.',
+    totals: { rooms: 'Rooms', points: 'Points', photos: 'Photos' },
+    create: {
+        title: 'Back up',
+        description: 'One zip file with all your rooms, points and photos.',
+        empty: 'There is nothing to back up until you have a room.',
+        save: 'Save',
+        saveHint: 'Saves a backup to a folder that you choose',
+        share: 'Share',
+        shareHint: 'Sends a backup to another app',
+        saved: 'Backup saved',
+    },
+    restore: {
+        title: 'Restore',
+        description:
+            'You see what will change first. A room that is newer on this phone is never overwritten.',
+        choose: 'Choose backup file',
+        sizeLimit: 'Zip files of up to {{gigabytes, number}} GB',
+        restored_one: '{{count}} room restored',
+        restored_other: '{{count}} rooms restored',
+        viewRooms: 'View',
+    },
+    progress: {
+        creating: 'Creating backup',
+        checking: 'Checking backup',
+        restoring: 'Restoring rooms',
+        percent: '{{percent}}%',
+        hint: 'Keep Wallgauss open.',
+    },
+    plan: {
+        title: 'Restore this backup?',
+        emptyTitle: 'Nothing to restore',
+        date: 'Backup from {{date}}',
+        confirm: 'Restore',
+        add_one: '{{count}} room will be added',
+        add_other: '{{count}} rooms will be added',
+        replace_one: '{{count}} room will be replaced by its newer version',
+        replace_other:
+            '{{count}} rooms will be replaced by their newer versions',
+        skipOlder_one: '{{count}} room is skipped: newer on this phone',
+        skipOlder_other: '{{count}} rooms are skipped: newer on this phone',
+        skipUnchanged_one: '{{count}} room is skipped: already here',
+        skipUnchanged_other: '{{count}} rooms are skipped: already here',
+        removedPoints_one:
+            'Replacing deletes {{count}} point that is not in the backup.',
+        removedPoints_other:
+            'Replacing deletes {{count, number}} points that are not in the backup.',
+    },
+    errors: {
+        create: 'Could not back up',
+        restore: 'Could not restore',
+        unchanged: 'Your rooms have not been changed.',
+        export: 'The backup could not be saved or shared there. Try another folder or app.',
+        pick: 'The file could not be opened. If it is in a cloud drive, download it first. Check that the phone’s storage is not full.',
+    },
+}
