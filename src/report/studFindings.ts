@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next'
 import type { CautionZone, StudEstimate } from '../domain/geometry/studs'
 import type { Localization } from './localization'
 
+type TextLocalization = Pick<Localization, 't' | 'formatters'>
+
 export interface StudFinding {
     kind: 'studs' | 'poweredLine'
     /** Unique among the findings of one wall. */
@@ -21,7 +23,7 @@ function formatList(items: string[], t: TFunction): string {
 
 function describeStuds(
     { studs, spacingCm, nextScanOffsetsCm }: StudEstimate,
-    { t, formatters: { formatLength } }: Localization,
+    { t, formatters: { formatLength } }: TextLocalization,
 ): StudFinding {
     const sentences: string[] = [
         t('studs.positions', {
@@ -51,7 +53,7 @@ function describeStuds(
 function describeHorizontalRoute(
     heightCm: number | null,
     studCount: number,
-    { t, formatters }: Localization,
+    { t, formatters }: TextLocalization,
 ): string {
     if (heightCm === null) return t('studs.lineWithoutHeight')
     if (studCount === 0) return t('studs.lineRoute')
@@ -64,7 +66,7 @@ function describeHorizontalRoute(
 function describeCautionZone(
     { point, offsetCm, overlappedStuds }: CautionZone,
     studCount: number,
-    localization: Localization,
+    localization: TextLocalization,
 ): StudFinding {
     const { t, formatters } = localization
     const isApproximate = point.positionSource !== 'typed'
@@ -95,7 +97,7 @@ function describeCautionZone(
 /** Returns the translated findings of one wall: its possible studs, then each possible powered line. */
 export function describeStudEstimate(
     estimate: StudEstimate,
-    localization: Localization,
+    localization: TextLocalization,
 ): StudFinding[] {
     const studCount = estimate.studs.length
     const lineFindings = estimate.cautionZones.map((zone) =>

@@ -1,0 +1,76 @@
+import { computeAreaCm2 } from '../domain/geometry/plan'
+import type { RoomDetail } from '../domain/room'
+import { html, type Markup } from './html'
+import type { Localization } from './localization'
+import { joinBlocks, type Block } from './pagination'
+import { createTextBlocks } from './textBlocks'
+
+export const FOOTER_HEIGHT_PX = 44
+
+/** The width beside the app's name in the header, and beside the page number in the footer. */
+const TEXT_WIDTH_PX = 560
+const TITLE_FONT_SIZES_PX = [24, 16, 11]
+const MAX_TITLE_HEIGHT_PX = 50
+const SUBTITLE_HEIGHT_PX = 28
+
+/** Sets `roomName` in the largest font size at which it fits, or else in the smallest. */
+function createTitleBlock(roomName: string): Block {
+    const blocks = TITLE_FONT_SIZES_PX.map((fontSizePx) =>
+        joinBlocks(
+            createTextBlocks(roomName, {
+                widthPx: TEXT_WIDTH_PX,
+                fontSizePx,
+                isBold: true,
+            }),
+        ),
+    )
+    return (
+        blocks.find(({ heightPx }) => heightPx <= MAX_TITLE_HEIGHT_PX) ??
+        blocks[blocks.length - 1]
+    )
+}
+
+export function createHeaderBlock(
+    { room, corners, points }: RoomDetail,
+    date: Date,
+    { t, formatters }: Localization,
+): Block {
+    const title = createTitleBlock(room.name)
+    const subtitle = [
+        t('report.documentTitle'),
+        formatters.formatDate(date),
+        formatters.formatArea(computeAreaCm2(corners), room),
+        t('report.pointCount', { count: points.length }),
+    ].join(' · ')
+    const heightPx = title.heightPx + SUBTITLE_HEIGHT_PX
+
+    return {
+        heightPx,
+        markup: html`<header style="height: ${heightPx}px">
+            <div>
+                <h1>${title.markup}</h1>
+                <div class="muted">${subtitle}</div>
+            </div>
+            <div class="brand">Wallgauss</div>
+        </header>`,
+    }
+}
+
+export function renderFooter(
+    pageNumber: number,
+    pageCount: number,
+    { t }: Localization,
+): Markup {
+    const disclaimer = joinBlocks(
+        createTextBlocks(t('report.disclaimer'), {
+            widthPx: TEXT_WIDTH_PX,
+            fontSizePx: 10,
+        }),
+    )
+    return html`<footer style="height: ${FOOTER_HEIGHT_PX}px">
+        ${disclaimer.markup}
+        <div class="muted">
+            ${t('report.pageNumber', { pageNumber, pageCount })}
+        </div>
+    </footer>`
+}
