@@ -71,8 +71,7 @@ const config: ExpoConfig = {
         ],
     },
     plugins: [
-        'expo-router',
-        '@react-native-vector-icons/material-design-icons',
+        ['expo-router', { sitemap: false }],
         ['expo-localization', { supportedLocales: ['en', 'de'] }],
         [
             'expo-splash-screen',

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { PaywallScreen } from '../screens/paywall/PaywallScreen'
+
+export default function PaywallRoute(): ReactNode {
+    return <PaywallScreen />
+}
