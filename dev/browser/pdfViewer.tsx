@@ -11,6 +11,7 @@ const PdfDocument = lazy(() => import('../../src/services/expo/PdfDocument'))
 export function createBrowserPdfViewer(files: FileService): FakePdfViewer {
     function BrowserViewer({
         uri,
+        imageLabel,
         onLoad,
         onError,
     }: PdfViewerProps): ReactNode {
@@ -19,6 +20,7 @@ export function createBrowserPdfViewer(files: FileService): FakePdfViewer {
                 <Suspense>
                     <PdfDocument
                         key={uri}
+                        imageLabel={imageLabel}
                         readBase64={() => files.readBase64(uri)}
                         onLoad={onLoad}
                         onError={onError}

@@ -25,11 +25,6 @@ interface ReportRequest {
     signal: AbortSignal
 }
 
-/** React Native's AbortSignal has no `throwIfAborted`. */
-function assertNotAborted(signal: AbortSignal): void {
-    if (signal.aborted) throw new Error('The report request was aborted')
-}
-
 /** Above `FULL_SIZE_PHOTO_COUNT`, the photos shrink so that their total pixel count stays constant. */
 function selectJpegOptions(photoCount: number): JpegOptions {
     const scale = Math.min(1, Math.sqrt(FULL_SIZE_PHOTO_COUNT / photoCount))
@@ -68,7 +63,7 @@ async function loadPhotos(
     const options = selectJpegOptions(snapshotUris.size)
     const photos: ReportPhoto[] = []
     for (const snapshotUri of snapshotUris) {
-        assertNotAborted(signal)
+        signal.throwIfAborted()
         const image = await createInlineImage(
             services,
             snapshotUri,
@@ -99,15 +94,12 @@ export async function createReport(
     })
     const printedUri = await pTimeout(printer.printPdf(html, paperSize), {
         milliseconds: PRINT_TIMEOUT_MS,
+        // An abandoned report must not replace a newer file of the same name.
+        signal,
     })
 
-    try {
-        // An abandoned report must not replace a newer one of the same name.
-        assertNotAborted(signal)
-        const fileName = createExportFileName(detail.room.name, date, 'pdf')
-        const uri = await files.copyFile(printedUri, 'temporary', fileName)
-        return { uri, fileName, mimeType: 'application/pdf' }
-    } finally {
-        await files.deleteFile(printedUri)
-    }
+    const fileName = createExportFileName(detail.room.name, date, 'pdf')
+    const uri = await files.copyFile(printedUri, 'temporary', fileName)
+    await files.deleteFile(printedUri)
+    return { uri, fileName, mimeType: 'application/pdf' }
 }

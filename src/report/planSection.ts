@@ -23,7 +23,8 @@ import { joinBlocks, type Block, type Section } from './pagination'
 import { COLORS } from './styles'
 import { createTextBlocks } from './textBlocks'
 
-const PLAN_HEIGHT = 470
+const PLAN_HEIGHT = 456
+const TOP_GAP_PX = 16
 
 function drawPlan(layout: PlanLayout, northLetter: string): Markup {
     const { outlinePath, gridPath, scaleBar, northArrow } = layout
@@ -112,7 +113,8 @@ export function createPlanSection(
 
     return {
         blocks: [figure, ...createTextBlocks(remarks.join('\n'))],
-        headerHeightPx: 0,
-        render: (content) => html`${content}`,
+        headerHeightPx: TOP_GAP_PX,
+        render: (content) =>
+            html`<div style="padding-top: ${TOP_GAP_PX}px">${content}</div>`,
     }
 }

@@ -21,6 +21,7 @@ import { PdfPage } from './PdfPage'
 interface Props {
     /** Returns the PDF's bytes. A DOM component's props must be JSON, hence Base64. */
     readonly readBase64: () => Promise<string>
+    readonly imageLabel: string
     readonly onLoad: () => void
     readonly onError: () => void
 }
@@ -46,6 +47,7 @@ function enablePinchZoom(): void {
 /** Draws a PDF with pdf.js. On a phone, Expo runs this module inside a WebView. */
 export default function PdfDocument({
     readBase64,
+    imageLabel,
     onLoad,
     onError,
 }: Props & { readonly dom?: DOMProps }): ReactNode {
@@ -72,7 +74,7 @@ export default function PdfDocument({
     }, [])
 
     return (
-        <div style={documentStyle}>
+        <div role="img" aria-label={imageLabel} style={documentStyle}>
             {pages.map((page) => (
                 <PdfPage
                     key={page.pageNumber}

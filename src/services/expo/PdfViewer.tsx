@@ -9,6 +9,7 @@ import PdfDocument from './PdfDocument'
 export function PdfViewer({
     uri,
     backgroundColor,
+    imageLabel,
     onLoad,
     onError,
 }: PdfViewerProps): ReactNode {
@@ -29,6 +30,7 @@ export function PdfViewer({
     return (
         <PdfDocument
             key={uri}
+            imageLabel={imageLabel}
             readBase64={() => new File(uri).base64()}
             onLoad={onLoad}
             onError={onError}

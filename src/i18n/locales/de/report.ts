@@ -16,11 +16,10 @@ export const report: typeof english = {
         unavailableTitle: 'Dein Bericht ist fertig',
         unavailableDescription:
             'Dieses Handy kann die Seiten hier nicht anzeigen. Teile oder speichere den Bericht, um ihn in einer anderen App zu öffnen.',
-        pagesLabel: 'Seiten des Berichts für {{roomName}}',
+        pagesLabel:
+            'Bilder der Berichtsseiten. Teile oder speichere den Bericht, um seinen Text in einer anderen App vorlesen zu lassen.',
     },
     documentTitle: 'Wandscan-Bericht',
-    pointCount_one: '{{count}} Punkt',
-    pointCount_other: '{{count}} Punkte',
     pageNumber: 'Seite {{pageNumber}} von {{pageCount}}',
     disclaimer:
         'Nur eine Schätzung. Kein zertifiziertes Prüf-, Ortungs-, Schutz- oder Inspektionsgerät.\nVor dem Bohren, Schneiden und vor Elektroarbeiten mit zertifizierten Geräten prüfen.',

@@ -12,11 +12,10 @@ export const report = {
         unavailableTitle: 'Your report is ready',
         unavailableDescription:
             'This phone cannot show the pages here. Share or save the report to open it in another app.',
-        pagesLabel: 'Pages of the report for {{roomName}}',
+        pagesLabel:
+            'Pictures of the report’s pages. Share or save the report to have its text read aloud in another app.',
     },
     documentTitle: 'Wall scan report',
-    pointCount_one: '{{count}} point',
-    pointCount_other: '{{count}} points',
     pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
     disclaimer:
         'Estimate only. Not a certified tester, stud finder, safety device or inspection instrument.\nCheck with certified tools before drilling, cutting or electrical work.',
