@@ -14,18 +14,18 @@ const LATE_PEDOMETER_DELAY_MS = 10_000
 
 export const WALK_SCENARIOS = {
     rectangle: [
-        { headingDegrees: 90, stepCount: 6 },
-        { headingDegrees: 180, stepCount: 4 },
-        { headingDegrees: 270, stepCount: 6 },
-        { headingDegrees: 0, stepCount: 4 },
+        { headingDeg: 90, stepCount: 6 },
+        { headingDeg: 180, stepCount: 4 },
+        { headingDeg: 270, stepCount: 6 },
+        { headingDeg: 0, stepCount: 4 },
     ],
     'l-shape-with-compass-errors': [
-        { headingDegrees: 98, stepCount: 7 },
-        { headingDegrees: 169, stepCount: 4 },
-        { headingDegrees: 281, stepCount: 3 },
-        { headingDegrees: 192, stepCount: 3 },
-        { headingDegrees: 259, stepCount: 4 },
-        { headingDegrees: 355, stepCount: 7 },
+        { headingDeg: 98, stepCount: 7 },
+        { headingDeg: 169, stepCount: 4 },
+        { headingDeg: 281, stepCount: 3 },
+        { headingDeg: 192, stepCount: 3 },
+        { headingDeg: 259, stepCount: 4 },
+        { headingDeg: 355, stepCount: 7 },
     ],
 }
 

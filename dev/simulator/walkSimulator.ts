@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../../src/domain/geometry/plan'
 import { createSample, type Sample } from '../../src/domain/signal/sample'
 import { addVectors, type Vector3 } from '../../src/domain/signal/vector'
 import { GRAVITY_MS2 } from '../../src/services/motion'
@@ -13,11 +14,11 @@ const HORIZONTAL_FIELD_UT = 20
 const VERTICAL_FIELD_UT = -44
 const FIELD_NOISE_UT = 0.5
 /** The top edge is raised by 25°, as when the user reads the screen. */
-const PITCH_RADIANS = (25 * Math.PI) / 180
+const PITCH_RADIANS = 25 * RADIANS_PER_DEGREE
 
 export interface SimulatedWall {
     /** Clockwise from north. */
-    headingDegrees: number
+    headingDeg: number
     stepCount: number
 }
 
@@ -77,7 +78,7 @@ export function simulateWalk(
             const leg =
                 legs.find(({ endMs }) => timeMs < endMs) ??
                 legs[legs.length - 1]
-            const heading = (leg.headingDegrees * Math.PI) / 180
+            const heading = leg.headingDeg * RADIANS_PER_DEGREE
             const field = {
                 x: -HORIZONTAL_FIELD_UT * Math.sin(heading),
                 y: HORIZONTAL_FIELD_UT * Math.cos(heading),
