@@ -1,5 +1,6 @@
 import type { Sample } from '../src/domain/signal/sample'
 import { ZERO_VECTOR } from '../src/domain/signal/vector'
+import { VIBRATION_DURATIONS_MS } from '../src/services/haptics'
 import type { MagnetometerService } from '../src/services/magnetometer'
 import { createControl, type Control } from './control'
 import type { FakeHaptics } from './haptics.fake'
@@ -18,8 +19,6 @@ import {
 const DELIVERY_INTERVAL_MS = 10
 /** Mostly parallel to the background, where it changes the magnitude most. */
 const HAPTIC_DISTURBANCE_UT = { x: 0, y: -2, z: 0 }
-/** The length of each pattern on Android. */
-const VIBRATION_DURATIONS_MS = { pulse: 43, peak: 180, warning: 220 }
 
 export type SensorScenarioName = keyof typeof SENSOR_SCENARIOS
 type PhoneName = keyof typeof PHONES

@@ -1,5 +1,10 @@
+import {
+    CALIBRATION_DURATION_MS,
+    computeBaseline,
+    type Baseline,
+} from '../src/domain/signal/calibration'
 import { createSample, type Sample } from '../src/domain/signal/sample'
-import { scaleVector } from '../src/domain/signal/vector'
+import { scaleVector, ZERO_VECTOR } from '../src/domain/signal/vector'
 import { createWaypointPath, repeatPath } from './simulator/paths'
 import { FAINT_SCREW_PASS, FAINT_SCREW_RETURN } from './simulator/pinpointWalls'
 import { createCable, createScrew, type FieldSource } from './simulator/sources'
@@ -26,6 +31,15 @@ const [backgroundSample] = createWallSimulator({
     isHandHeld: false,
 }).readSamplesUntil(1)
 
+/** Returns the baseline that a calibration at rest measures on the default phone. */
+export function computeScenarioBaseline(): Baseline {
+    return computeBaseline(
+        createWallSimulator({ seed: SCENARIO_SEED }).readSamplesUntil(
+            CALIBRATION_DURATION_MS,
+        ),
+    )
+}
+
 /** Returns a source parallel to the background, which raises the magnitude by `getDeltaUt(timeMs)`. */
 function createOffset(getDeltaUt: (timeMs: number) => number): FieldSource {
     return (_, timeMs) =>
@@ -48,7 +62,7 @@ const sweepPath = repeatPath(
 )
 
 function createOutlier(t: number): Sample {
-    return createSample(t, 0, 0, 500)
+    return createSample(t, { x: 0, y: 0, z: 500 })
 }
 
 export const SENSOR_SCENARIOS = {
@@ -95,13 +109,13 @@ export const SENSOR_SCENARIOS = {
     saturated: { sources: [createOffset(() => 4900)] },
     stalled: { injectFault: () => [] },
     'zero-vectors': {
-        injectFault: ({ t }) => [createSample(t, 0, 0, 0)],
+        injectFault: ({ t }) => [createSample(t, ZERO_VECTOR)],
     },
     'invalid-values': {
         injectFault: (sample) => [
             sample,
-            createSample(sample.t + 1, 0, 0, 0),
-            createSample(sample.t + 2, NaN, sample.y, sample.z),
+            createSample(sample.t + 1, ZERO_VECTOR),
+            createSample(sample.t + 2, { ...sample, x: NaN }),
         ],
     },
     'invalid-timestamps': {

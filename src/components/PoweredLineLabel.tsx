@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon, Text } from 'react-native-paper'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useAppTheme } from '../theme/theme'
 
 /** The label of a pulsing reading. A screen reader announces it when it mounts. */
@@ -9,10 +10,7 @@ export function PoweredLineLabel(): ReactNode {
     const { t } = useTranslation()
     const { signal, onSignal } = useAppTheme()
     const label = t('scan.poweredLine')
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(label)
-    }, [label])
+    useAnnouncement(label)
 
     return (
         <View style={[styles.pill, { backgroundColor: signal.wire }]}>

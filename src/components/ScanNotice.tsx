@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router'
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple } from 'react-native-paper'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useAppTheme } from '../theme/theme'
 
 export const SCAN_NOTICE_MIN_HEIGHT = 64
@@ -40,11 +41,7 @@ export function ScanNotice({ type }: Props): ReactNode {
         neutral: [colors.surfaceContainerHighest, colors.onSurface],
     }[tone]
     const title = t(`scan.notices.${type}.title`)
-
-    useEffect(() => {
-        if (tone !== 'neutral')
-            AccessibilityInfo.announceForAccessibility(title)
-    }, [tone, title])
+    useAnnouncement(title)
 
     const content = (
         <View style={styles.content}>

@@ -10,12 +10,13 @@ import {
     type PipelineOptions,
     type Reading,
 } from '../domain/signal/pipeline'
+import { VIBRATION_DURATIONS_MS } from '../services/haptics'
 import type { MagnetometerService } from '../services/magnetometer'
 
 /** Text updates 8 times a second. */
 export const READOUT_INTERVAL_MS = 125
 /** Without a new reading for this long, the last one is no longer shown. */
-const READING_TIMEOUT_MS = 500
+export const READING_TIMEOUT_MS = 500
 const STALL_TIMEOUT_MS = 2000
 
 export type SensorFault = 'stalled' | 'saturated'
@@ -55,7 +56,7 @@ interface ScanSessionOptions<
     magnetometer: MagnetometerService
     getMode: () => ScanMode
     mapReading: (reading: Reading) => Output | undefined
-    /** Returns true if the feedback was played, and so can disturb the sensor. */
+    /** Returns true if the phone vibrates, which disturbs the sensor. */
     playFeedback: (feedback: ScanFeedback) => boolean
     /** Called for each usable 20 ms reading. */
     onOutput: (output: ScanOutput, timestampMs: number) => void
@@ -80,8 +81,9 @@ export function startScanSession<Output extends ScanOutput>(
     let idleMs = 0
 
     function playFeedback(feedback: ScanFeedback): void {
-        if (options.playFeedback(feedback))
-            pipeline.excludeFeedback(feedback.type)
+        if (options.playFeedback(feedback)) {
+            pipeline.excludeVibration(VIBRATION_DURATIONS_MS[feedback.type])
+        }
     }
 
     function processReading(reading: Reading): ScanReadout<Output> {

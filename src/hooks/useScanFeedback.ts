@@ -5,7 +5,7 @@ import { useAppSelector } from '../store/hooks'
 import type { ScanFeedback } from './scanSession'
 
 interface FeedbackPlayer {
-    /** Returns true if a sound or a vibration was requested. */
+    /** Returns true if a vibration was requested. */
     playFeedback: (feedback: ScanFeedback) => boolean
     /** True if sound is on and the latest tone could not be played. */
     hasAudioFailed: boolean
@@ -53,7 +53,7 @@ export function useScanFeedback(isScanning: boolean): FeedbackPlayer {
         if (playerRef.current) void playTone(playerRef.current, feedback)
         // A device without an actuator can reject the call, and scans with sound and colour alone.
         if (isVibrationOn) haptics.vibrate(feedback.type).catch(() => undefined)
-        return isSoundOn || isVibrationOn
+        return isVibrationOn
     }
 
     return { playFeedback, hasAudioFailed: isSoundOn && hasToneFailed }

@@ -1,5 +1,10 @@
 import { describe, expect, it, jest } from '@jest/globals'
-import { impactAsync, notificationAsync } from 'expo-haptics'
+import {
+    impactAsync,
+    ImpactFeedbackStyle,
+    notificationAsync,
+    NotificationFeedbackType,
+} from 'expo-haptics'
 import { createHapticsService } from './haptics'
 
 jest.mock('expo-haptics')
@@ -8,12 +13,12 @@ describe('vibrate', () => {
     it('plays a pulse as a medium impact', async () => {
         await createHapticsService().vibrate('pulse')
 
-        expect(impactAsync).toHaveBeenLastCalledWith('medium')
+        expect(impactAsync).toHaveBeenLastCalledWith(ImpactFeedbackStyle.Medium)
     })
 
     it.each([
-        ['peak', 'success'],
-        ['warning', 'warning'],
+        ['peak', NotificationFeedbackType.Success],
+        ['warning', NotificationFeedbackType.Warning],
     ] as const)(
         'plays the %s cue as the %s notification',
         async (cue, expectedType) => {

@@ -20,11 +20,9 @@ export function createMagnetometerService(): MagnetometerService {
         },
         subscribe: (listener) => {
             Magnetometer.setUpdateInterval(UPDATE_INTERVAL_MS)
-            const subscription = Magnetometer.addListener(
-                ({ timestamp, x, y, z }) => {
-                    listener(createSample(timestamp * 1000, x, y, z))
-                },
-            )
+            const subscription = Magnetometer.addListener((event) => {
+                listener(createSample(event.timestamp * 1000, event))
+            })
             return () => {
                 subscription.remove()
             }

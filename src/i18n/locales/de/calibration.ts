@@ -16,9 +16,9 @@ export const calibration: typeof english = {
             'Nimm eine magnetische Hülle ab. Bewege das Handy dann 5 Sekunden langsam in einer Acht.',
     },
     running: {
-        title: 'Zeichne langsam eine Acht',
+        title: 'Zeichne eine Acht',
         description:
-            'Halte das Handy fern von Metall wie Heizkörpern, Werkzeug, Schlüsseln und deiner Uhr.',
+            'Bewege das Handy langsam und fern von Metall wie Heizkörpern, Werkzeug und deiner Uhr.',
     },
     done: {
         title: 'Kalibriert',
@@ -31,7 +31,7 @@ export const calibration: typeof english = {
             description:
                 'Nimm eine magnetische Hülle ab und stell dich in die Mitte des Raums. Klappt es wieder nicht, halte das Handy still.',
         },
-        noReadings: {
+        tooFewSamples: {
             title: 'Keine Messwerte vom Sensor',
             description:
                 'Schwenke das Handy einige Sekunden in einer Acht, um den Kompass zu wecken, und versuche es erneut.',

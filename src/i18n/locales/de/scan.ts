@@ -2,7 +2,7 @@ import type { scan as english } from '../en/scan'
 
 export const scan: typeof english = {
     title: 'Scannen',
-    recalibrate: 'Neu kalibrieren',
+    recalibrate: 'Kalibrieren',
     mute: 'Stummschalten',
     unmute: 'Stummschaltung aufheben',
     tips: 'Tipps zum Scannen',
@@ -26,7 +26,6 @@ export const scan: typeof english = {
     pinpoint: 'Feinsuche',
     cameraSpots: 'Kamera',
     savePoint: 'Punkt speichern',
-    savePointHint: 'Speichert diesen Messwert: {{reading}}',
     premiumHint: 'Benötigt Premium',
     noMagnetometer: {
         title: 'Dieses Gerät hat kein Magnetometer',

@@ -29,7 +29,7 @@ export const calibration = {
             description:
                 'Take off a magnetic case and stand in the middle of the room. If it fails again, hold the phone still.',
         },
-        noReadings: {
+        tooFewSamples: {
             title: 'No readings from the sensor',
             description:
                 'Wave the phone in a figure-eight for a few seconds to wake its compass, then try again.',

@@ -24,7 +24,6 @@ export const scan = {
     pinpoint: 'Pinpoint',
     cameraSpots: 'Camera spots',
     savePoint: 'Save point to room',
-    savePointHint: 'Saves this reading: {{reading}}',
     premiumHint: 'Needs Premium',
     noMagnetometer: {
         title: 'This device has no magnetometer',

@@ -1,0 +1,114 @@
+import { useRouter } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Icon, Text } from 'react-native-paper'
+import { ActionButton } from '../../components/ActionButton'
+import { usePremiumGate } from '../../context/PremiumProvider'
+import { useSavePoint } from '../../hooks/useSavePoint'
+import type { Scanner } from '../../hooks/useScanner'
+import { useAppTheme } from '../../theme/theme'
+import { TABULAR_FIGURES } from '../../theme/typography'
+
+interface Props {
+    readonly scanner: Scanner
+}
+
+/** The premium actions. A badge on the save button shows the reading that a tap takes. */
+export function ScanActions({
+    scanner: { readout, captureReading },
+}: Props): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    const router = useRouter()
+    const savePoint = useSavePoint()
+    const { isPremium, runPremiumAction } = usePremiumGate()
+    const premiumHint = isPremium ? undefined : t('scan.premiumHint')
+    const tapLabelKey =
+        readout?.tapReading === readout?.live ? 'scan.live' : 'scan.peak'
+    const tapLabel = readout
+        ? t(tapLabelKey, { strength: readout.tapReading.strength })
+        : t('scan.noReading')
+
+    function openCameraSpots(): void {
+        runPremiumAction(() => {
+            router.navigate('/camera-spots')
+        })
+    }
+
+    function saveTapReading(): void {
+        const reading = captureReading()
+        if (reading) savePoint(reading)
+    }
+
+    return (
+        <View style={styles.row}>
+            <ActionButton
+                variant="tonal"
+                icon="camera-outline"
+                label={t('scan.cameraSpots')}
+                isLocked={!isPremium}
+                accessibilityHint={premiumHint}
+                onPress={openCameraSpots}
+                style={styles.button}
+            />
+            <ActionButton
+                icon="map-marker-plus-outline"
+                label={t('scan.savePoint')}
+                isLocked={!isPremium}
+                isDisabled={!readout}
+                accessibilityHint={premiumHint ?? tapLabel}
+                onPress={saveTapReading}
+                style={[styles.button, styles.saveButton]}
+            />
+            {isPremium && readout && (
+                <View
+                    aria-hidden
+                    style={[
+                        styles.badge,
+                        {
+                            backgroundColor: colors.inverseSurface,
+                            borderColor: colors.background,
+                        },
+                    ]}
+                >
+                    {readout.tapReading.pulsing && (
+                        <Icon
+                            source="flash"
+                            size={12}
+                            color={colors.inverseOnSurface}
+                        />
+                    )}
+                    <Text
+                        variant="labelSmall"
+                        maxFontSizeMultiplier={1.2}
+                        style={[
+                            TABULAR_FIGURES,
+                            { color: colors.inverseOnSurface },
+                        ]}
+                    >
+                        {tapLabel}
+                    </Text>
+                </View>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: 8, paddingTop: 14 },
+    button: { flexGrow: 1, maxWidth: '60%', paddingHorizontal: 12 },
+    saveButton: { flexShrink: 1 },
+    badge: {
+        position: 'absolute',
+        top: 3,
+        right: 14,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 2,
+        borderRadius: 12,
+        borderWidth: 2,
+        paddingHorizontal: 7,
+        pointerEvents: 'none',
+    },
+})
