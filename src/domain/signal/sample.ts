@@ -2,6 +2,8 @@ import { computeMagnitude, type Vector3 } from './vector'
 
 /** The smallest full-scale range per axis among common phone magnetometers. */
 const SATURATION_UT = 1200
+/** A sensor that delivers no valid sample for this long has stalled. */
+export const STALL_TIMEOUT_MS = 2000
 
 /** One sensor event: µT from the magnetometer, m/s² from the accelerometer. */
 export interface Sample extends Vector3 {

@@ -16,7 +16,7 @@ export interface Walk {
 export type WalkAction =
     | { type: 'addStep'; headingDeg: number }
     | { type: 'addPedometerSteps'; stepCount: number }
-    | { type: 'markCorner' | 'undoCorner' | 'reset' }
+    | { type: 'markCorner' | 'undoCorner' }
 
 export interface WalkedWall {
     headingDeg: number
@@ -74,8 +74,6 @@ export function reduceWalk(walk: Walk, action: WalkAction): Walk {
                 : walk
         case 'undoCorner':
             return undoCorner(walk)
-        case 'reset':
-            return EMPTY_WALK
     }
 }
 
@@ -103,4 +101,11 @@ export function computeWalkedWalls(
             lengthCm: stepCount * stepLengthCm,
         }
     })
+}
+
+/** Drops a single step after the last marked corner, which is the user turning and not a wall. */
+export function trimWalk(walk: Walk): Walk {
+    return walk.current.stepHeadingsDeg.length > 1
+        ? walk
+        : { ...walk, current: EMPTY_SEGMENT }
 }

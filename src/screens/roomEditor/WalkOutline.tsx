@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Circle, G, Path } from 'react-native-svg'
+import { CanvasText } from '../../components/CanvasText'
+import {
+    createPolygonPath,
+    createPolylinePath,
+    fitPlan,
+    projectPosition,
+} from '../../domain/geometry/canvasLayout'
+import { computeBoundingBox } from '../../domain/geometry/plan'
+import { NORTH_ARROW_PATH } from '../../domain/geometry/planLayout'
+import type { PlanPosition } from '../../domain/room'
+import { useLayoutSize } from '../../hooks/useLayoutSize'
+import { useAppTheme } from '../../theme/theme'
+
+const PADDING = 32
+/** The view covers at least this distance, so that the first steps visibly lengthen the line. */
+const MIN_EXTENT_CM = 300
+
+interface Props {
+    /** The marked corners, followed by the user's position once they have left the last one. */
+    readonly positions: readonly PlanPosition[]
+    readonly cornerCount: number
+}
+
+function computeMinExtent(positions: readonly PlanPosition[]): PlanPosition[] {
+    const box = computeBoundingBox(positions)
+    return [-MIN_EXTENT_CM, MIN_EXTENT_CM].map((offsetCm) => ({
+        xCm: (box.minXCm + box.maxXCm + offsetCm) / 2,
+        yCm: (box.minYCm + box.maxYCm + offsetCm) / 2,
+    }))
+}
+
+/** Draws the walk so far with north up. The wall in progress is dotted. */
+export function WalkOutline({ positions, cornerCount }: Props): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    const { width, height, onLayout } = useLayoutSize()
+    const projection = fitPlan(
+        [...positions, ...computeMinExtent(positions)],
+        { width, height },
+        PADDING,
+    )
+    const points = positions.map((position) =>
+        projectPosition(projection, position),
+    )
+    const userPoint = points[points.length - 1]
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={t('walking.outline', { cornerCount })}
+            onLayout={onLayout}
+            style={styles.container}
+        >
+            {width > 0 && (
+                <Svg
+                    width={width}
+                    height={height}
+                    style={StyleSheet.absoluteFill}
+                >
+                    <G transform={`translate(${width - 12} 10)`}>
+                        <CanvasText isBold>{t('map.northLetter')}</CanvasText>
+                        <Path d={NORTH_ARROW_PATH} fill={colors.primary} />
+                    </G>
+                    <Path
+                        d={createPolygonPath(projection, positions)}
+                        fill={colors.primaryContainer}
+                        fillOpacity={0.6}
+                    />
+                    <G
+                        fill="none"
+                        strokeWidth={3}
+                        strokeLinecap="round"
+                        strokeLinejoin="round"
+                    >
+                        <Path
+                            d={createPolylinePath(
+                                projection,
+                                positions.slice(0, cornerCount),
+                            )}
+                            stroke={colors.onSurface}
+                        />
+                        <Path
+                            d={createPolylinePath(
+                                projection,
+                                positions.slice(cornerCount - 1),
+                            )}
+                            stroke={colors.primary}
+                            strokeDasharray="1 7"
+                        />
+                    </G>
+                    <Circle
+                        cx={userPoint.x}
+                        cy={userPoint.y}
+                        r={18}
+                        fill={colors.primary}
+                        fillOpacity={0.2}
+                    />
+                    <Circle
+                        cx={userPoint.x}
+                        cy={userPoint.y}
+                        r={7}
+                        fill={colors.primary}
+                    />
+                    {points.slice(0, cornerCount).map(({ x, y }, index) => (
+                        <G key={index} transform={`translate(${x} ${y})`}>
+                            <Circle r={10} fill={colors.primary} />
+                            <CanvasText isBold fill={colors.onPrimary}>
+                                {index + 1}
+                            </CanvasText>
+                        </G>
+                    ))}
+                </Svg>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    container: { flexGrow: 1, minHeight: 160 },
+})
