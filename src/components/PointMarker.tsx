@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
-import { Circle, G, Path, Rect } from 'react-native-svg'
+import { Circle, G, Rect } from 'react-native-svg'
 import { estimateTextWidth } from '../domain/geometry/canvasLayout'
 import {
     BADGE_OFFSET,
     BADGE_RADIUS,
-    BOLT_PATH,
     MARKER_RADIUS,
 } from '../domain/geometry/markerLayout'
 import { getBand } from '../domain/signal/strength'
 import { useAppTheme } from '../theme/theme'
+import { BoltBadge } from './BoltBadge'
 import { CanvasText } from './CanvasText'
 
 const HALO_RADIUS = 21
@@ -42,7 +42,7 @@ export function PointMarker({
     const countWidth = estimateTextWidth(countText, COUNT_FONT_SIZE) + 9
 
     return (
-        <G transform={`translate(${x} ${y})`}>
+        <G testID={`marker-${text}`} transform={`translate(${x} ${y})`}>
             {isSelected && (
                 <Circle r={HALO_RADIUS} fill={signal[band]} fillOpacity={0.3} />
             )}
@@ -54,12 +54,7 @@ export function PointMarker({
             >
                 {text}
             </CanvasText>
-            {pulsing && (
-                <G transform={`translate(${BADGE_OFFSET} ${-BADGE_OFFSET})`}>
-                    <Circle r={BADGE_RADIUS} fill={signal.wire} {...outline} />
-                    <Path d={BOLT_PATH} fill={onSignal.wire} />
-                </G>
-            )}
+            {pulsing && <BoltBadge offset={BADGE_OFFSET} />}
             {overlapCount > 0 && (
                 <G transform={`translate(${BADGE_OFFSET} ${BADGE_OFFSET})`}>
                     <Rect

@@ -4,6 +4,7 @@ import type { ScanPoint } from '../room'
 import type { CanvasPosition } from './canvasLayout'
 
 export const MARKER_RADIUS = 12
+export const TOUCH_RADIUS = 24
 export const BADGE_RADIUS = 7.5
 /** A badge's distance from its marker's centre on each axis: the bolt is top right, the count bottom right. */
 export const BADGE_OFFSET = 11
@@ -61,16 +62,15 @@ export function findMarkerByPointId(
     return markers.find(({ points }) => points.some(({ id }) => id === pointId))
 }
 
-/** Returns the marker nearest to `position`, if there is one within `maxDistance`. */
-export function findNearestMarker(
+/** Returns the marker nearest to `position`, if `position` is inside its touch target. */
+export function findTappedMarker(
     markers: readonly Marker[],
     position: CanvasPosition,
-    maxDistance: number,
 ): Marker | undefined {
     const computeDistance = ({ x, y }: Marker): number =>
         Math.hypot(x - position.x, y - position.y)
     return least(
-        markers.filter((marker) => computeDistance(marker) <= maxDistance),
+        markers.filter((marker) => computeDistance(marker) <= TOUCH_RADIUS),
         computeDistance,
     )
 }

@@ -18,7 +18,10 @@ export const map: typeof english = {
         description: 'Vielleicht wurde er gelöscht.',
         action: 'Alle Räume anzeigen',
     },
-    loadFailed: 'Der Raum lässt sich nicht öffnen',
+    loadFailed: {
+        title: 'Der Raum lässt sich nicht öffnen',
+        description: 'Es wurde nichts geändert oder gelöscht.',
+    },
     northLetter: 'N',
     plan: {
         label: 'Grundriss von {{roomName}}, Norden oben. {{walls}}. {{pointCount}}.',
@@ -30,7 +33,6 @@ export const map: typeof english = {
     summary: {
         area: 'Fläche',
         ceiling: 'Raumhöhe',
-        corners: 'Ecken',
         approximate: 'Die Wandlängen sind aus deinen Schritten geschätzt.',
     },
     noPoints: {
@@ -55,6 +57,7 @@ export const map: typeof english = {
         strength: 'Stärke',
         mode: 'Modus',
         height: 'Höhe',
+        savedAt: 'Gespeichert: {{time}} · {{field}}',
         overlapping: 'Punkte an dieser Stelle',
         edit: 'Punkt bearbeiten',
         editHint: 'Verschiebt den Punkt oder ändert Höhe und Notiz',

@@ -19,7 +19,7 @@ export const savePoint: typeof english = {
     },
     pointNotFound: { title: 'Punkt nicht gefunden', action: 'Raum anzeigen' },
     chooseWall: 'Wand wählen',
-    chooseWallHint: 'Öffnet die Liste der Wände',
+    surfaceLabel: 'Position des Messwerts mit Stärke {{strength}}: {{surface}}',
     hints: {
         empty: 'Tippe auf den Plan oder gib Maße ein.',
         approximate: '≈ Ungefähr, bis du das Maß eingibst.',

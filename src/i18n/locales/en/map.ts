@@ -16,7 +16,10 @@ export const map = {
         description: 'It may have been deleted.',
         action: 'Show all rooms',
     },
-    loadFailed: 'Could not open the room',
+    loadFailed: {
+        title: 'Could not open the room',
+        description: 'Nothing was changed or deleted.',
+    },
     northLetter: 'N',
     plan: {
         label: 'Plan of {{roomName}}, north at the top. {{walls}}. {{pointCount}}.',
@@ -28,7 +31,6 @@ export const map = {
     summary: {
         area: 'Area',
         ceiling: 'Ceiling',
-        corners: 'Corners',
         approximate: 'Wall lengths are estimated from your steps.',
     },
     noPoints: {
@@ -53,6 +55,7 @@ export const map = {
         strength: 'Strength',
         mode: 'Mode',
         height: 'Height',
+        savedAt: 'Saved {{time}} · {{field}}',
         overlapping: 'Points at this spot',
         edit: 'Edit point',
         editHint: 'Moves the point or changes its height and note',

@@ -17,7 +17,8 @@ export const savePoint = {
     },
     pointNotFound: { title: 'Point not found', action: 'Show the room' },
     chooseWall: 'Choose a wall',
-    chooseWallHint: 'Opens the list of walls',
+    surfaceLabel:
+        'Position of the reading with strength {{strength}}: {{surface}}',
     hints: {
         empty: 'Tap the map, or type what you measured.',
         approximate: '≈ Approximate until you type the distance.',

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { RoomMapScreen } from '../../../screens/roomMap/RoomMapScreen'
+
+export default function RoomMapRoute(): ReactNode {
+    return <RoomMapScreen />
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import Svg, { G, Path } from 'react-native-svg'
+import type { CanvasSize } from '../domain/geometry/canvasLayout'
+import {
+    NORTH_ARROW_PATH,
+    type PlanLayout,
+} from '../domain/geometry/planLayout'
+import { useAppTheme } from '../theme/theme'
+import { CanvasText } from './CanvasText'
+
+const HEIGHT = 48
+
+interface Props {
+    readonly layout: PlanLayout
+    readonly planSize: CanvasSize
+}
+
+/** The strip at the bottom of a plan with its scale bar and north arrow. */
+export function PlanLegend({
+    layout: { scaleBar, northArrow },
+    planSize: { width, height },
+}: Props): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    return (
+        <View aria-hidden style={styles.legend}>
+            <Svg
+                width={width}
+                height={HEIGHT}
+                viewBox={`0 ${height - HEIGHT} ${width} ${HEIGHT}`}
+            >
+                <Path
+                    d={scaleBar.path}
+                    fill="none"
+                    stroke={colors.onSurfaceVariant}
+                    strokeWidth={1.5}
+                />
+                <CanvasText x={scaleBar.x} y={scaleBar.y} textAnchor="start">
+                    {scaleBar.text}
+                </CanvasText>
+                <G transform={`translate(${northArrow.x} ${northArrow.y})`}>
+                    <CanvasText isBold>{t('map.northLetter')}</CanvasText>
+                    <Path d={NORTH_ARROW_PATH} fill={colors.primary} />
+                </G>
+            </Svg>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    legend: { pointerEvents: 'none' },
+})

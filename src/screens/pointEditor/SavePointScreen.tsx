@@ -1,0 +1,87 @@
+import { useRouter } from 'expo-router'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/ActionButton'
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
+import { NEW_ROOM_HREF } from '../../components/RoomPicker'
+import { Screen } from '../../components/Screen'
+import { StatusMessage } from '../../components/StatusMessage'
+import type { CapturedReading } from '../../domain/room'
+import { useRoomSelection } from '../../hooks/useRoomSelection'
+import { useAppDispatch, useAppSelector } from '../../store/hooks'
+import { useListRoomsQuery } from '../../store/roomsApi'
+import { setPendingReading } from '../../store/sessionSlice'
+import { NewPointForm } from './NewPointForm'
+
+/** Returns the reading that was pending on mount. It is cleared on unmount, so that a link cannot save it again. */
+function usePendingReading(): CapturedReading | null {
+    const dispatch = useAppDispatch()
+    const pendingReading = useAppSelector(
+        (state) => state.session.pendingReading,
+    )
+    const [reading] = useState(pendingReading)
+    useEffect(
+        () => () => {
+            dispatch(setPendingReading(null))
+        },
+        [dispatch],
+    )
+    return reading
+}
+
+export function SavePointScreen(): ReactNode {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const reading = usePendingReading()
+    const roomsQuery = useListRoomsQuery(undefined)
+    const { selectedRoom, isAmbiguous } = useRoomSelection(roomsQuery.data)
+
+    if (!reading) {
+        return (
+            <Screen navigation="close">
+                <StatusMessage
+                    icon="radar"
+                    title={t('savePoint.noReading.title')}
+                    description={t('map.noPoints.description')}
+                >
+                    <ActionButton
+                        label={t('savePoint.noReading.action')}
+                        onPress={() => {
+                            router.dismissTo('/')
+                        }}
+                    />
+                </StatusMessage>
+            </Screen>
+        )
+    }
+    if (!roomsQuery.data) {
+        return <QueryFallbackScreen query={roomsQuery} />
+    }
+    if (!selectedRoom) {
+        return (
+            <Screen navigation="close" title={t('savePoint.title')}>
+                <StatusMessage
+                    icon="floor-plan"
+                    title={t('savePoint.noRooms.title')}
+                    description={t('savePoint.noRooms.description')}
+                >
+                    <ActionButton
+                        icon="plus"
+                        label={t('savePoint.picker.newRoom')}
+                        onPress={() => {
+                            router.navigate(NEW_ROOM_HREF)
+                        }}
+                    />
+                </StatusMessage>
+            </Screen>
+        )
+    }
+    return (
+        <NewPointForm
+            reading={reading}
+            room={selectedRoom.room}
+            rooms={roomsQuery.data}
+            isPickerInitiallyOpen={isAmbiguous && !roomsQuery.isFetching}
+        />
+    )
+}
