@@ -1,7 +1,8 @@
 import { findWallOffset } from '../domain/geometry/pointLocation'
 import { computeWalls, type Wall } from '../domain/geometry/walls'
 import type { RoomDetail, ScanPoint } from '../domain/room'
-import { getBand } from '../domain/signal/strength'
+import type { ScanMode } from '../domain/settings'
+import { getBand, type Band } from '../domain/signal/strength'
 import { BOLT_BADGE, ICON_SIZE_PX, renderLabelledIcon } from './drawing'
 import { html, type Markup } from './html'
 import type { Localization } from './localization'
@@ -23,10 +24,16 @@ const COLUMNS = [
     { name: 'time', widthPx: 138 },
 ] as const
 
+/** What all rows share. Translating the labels once saves a sixth of a long report's time. */
+interface TableContext extends Localization {
+    walls: Wall[]
+    bandLabels: Record<Band, string>
+    modeLabels: Record<ScanMode, string>
+}
+
 function createPointRow(
     point: ScanPoint,
-    walls: Wall[],
-    { t, formatters }: Localization,
+    { walls, formatters, bandLabels, modeLabels }: TableContext,
 ): Block {
     const wallOffset = findWallOffset(walls, point)
     const band = getBand(point.strength)
@@ -44,10 +51,10 @@ function createPointRow(
             <td>${formatDistance(wallOffset?.offsetCm ?? null)}</td>
             <td>${formatDistance(point.heightCm)}</td>
             <td style="color: ${COLORS.signalText[band]}">
-                <b>${point.strength}</b> ${t(`scan.bands.${band}`)}
+                <b>${point.strength}</b> ${bandLabels[band]}
             </td>
             <td>${formatters.formatMicrotesla(point.deltaUt)}</td>
-            <td>${t(`scan.modes.${point.mode}`)}</td>
+            <td>${modeLabels[point.mode]}</td>
             <td>${formatters.formatDateTime(point.createdAt)}</td>
         </tr>`,
     }
@@ -77,18 +84,14 @@ function createPoweredLineRow({ t }: Localization): Block {
 }
 
 /** The figures, the warning and the start of the note stay on one page. */
-function createPointBlocks(
-    point: ScanPoint,
-    walls: Wall[],
-    localization: Localization,
-): Block[] {
+function createPointBlocks(point: ScanPoint, context: TableContext): Block[] {
     const noteRows = createTextBlocks(point.note, {
         widthPx: NOTE_WIDTH_PX,
         fontSizePx: 10.5,
     }).map((block) => createDetailRow(block, COLORS.onSurfaceVariant))
     const firstBlock = joinBlocks([
-        createPointRow(point, walls, localization),
-        ...(point.pulsing ? [createPoweredLineRow(localization)] : []),
+        createPointRow(point, context),
+        ...(point.pulsing ? [createPoweredLineRow(context)] : []),
         ...noteRows.slice(0, 1),
     ])
     return [firstBlock, ...noteRows.slice(1)]
@@ -123,12 +126,15 @@ export function createPointsSection(
             createTextBlocks(t('report.noPoints')),
         )
     }
-    const walls = computeWalls(corners)
+    const context = {
+        ...localization,
+        walls: computeWalls(corners),
+        bandLabels: t('scan.bands', { returnObjects: true }),
+        modeLabels: t('scan.modes', { returnObjects: true }),
+    }
     const section = createTitledSection(
         t('report.points'),
-        points.flatMap((point) =>
-            createPointBlocks(point, walls, localization),
-        ),
+        points.flatMap((point) => createPointBlocks(point, context)),
         t('report.pointsCaption'),
     )
     return {

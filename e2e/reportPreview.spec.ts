@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs'
+import { generateRooms } from '../dev/demo/generateRooms'
+import { expect, test } from './support/test'
+
+test.beforeEach(async ({ launchApp }) => {
+    await launchApp({
+        url: '/room/room-1',
+        rooms: generateRooms({ roomCount: 1, pointCount: 30, photoCount: 1 }),
+        controls: { subscription: 'active' },
+    })
+})
+
+test('draws only the pages near the viewport', async ({
+    page,
+    pressButton,
+}) => {
+    const sheets = page.getByTestId('pdf-page')
+    await pressButton('Export PDF')
+    await sheets.first().locator('canvas').waitFor()
+
+    await sheets.last().scrollIntoViewIfNeeded()
+
+    await expect(sheets.last().locator('canvas')).toBeVisible()
+    await expect(sheets.first().locator('canvas')).toHaveCount(0)
+})
+
+test('shares a PDF file with a readable name', async ({
+    page,
+    pressButton,
+}) => {
+    await pressButton('Export PDF')
+
+    const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        pressButton('Share'),
+    ])
+
+    expect(download.suggestedFilename()).toMatch(
+        /^Wallgauss Room 1 [\d-]{10}\.pdf$/,
+    )
+    expect(readFileSync(await download.path(), 'latin1')).toMatch(/^%PDF-/)
+})
+
+test('creates and shows the report without a network request', async ({
+    page,
+    pressButton,
+}) => {
+    async function showReport() {
+        await pressButton('Export PDF')
+        await page.locator('canvas').first().waitFor()
+        await page
+            .getByText('Creating the report…')
+            .waitFor({ state: 'hidden' })
+    }
+    // The first visit loads the preview's own code-split bundles.
+    await showReport()
+    await pressButton('Back')
+    const requestUrls: string[] = []
+    page.on('request', (request) => requestUrls.push(request.url()))
+
+    await showReport()
+
+    expect(requestUrls.filter((url) => !url.startsWith('blob:'))).toEqual([])
+})
