@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { Panel } from '../../components/Panel'
+import { TextField } from '../../components/TextField'
+import { useAppTheme } from '../../theme/theme'
+import { DimensionFields } from './DimensionFields'
+import { OutlineDrawing } from './OutlineDrawing'
+import { OutlineSummary } from './OutlineSummary'
+import type { FormFields } from './useFormFields'
+import type { DraftEditor } from './useRoomDraft'
+
+const PREVIEW_CHILD_INDEX = 1
+const PREVIEW_HEIGHT_FRACTION = 0.21
+/** Below this height at 100% text size, a sticky preview and the keyboard would cover the focused field. */
+const MIN_STICKY_WINDOW_HEIGHT = 640
+/** The space between the caret and the keyboard, which fits one line of an error message. */
+const FIELD_CLEARANCE = 40
+
+interface Props {
+    readonly editor: DraftEditor
+    readonly fields: FormFields
+    /** The tabs that select typing or walking. */
+    readonly methodTabs: ReactNode
+}
+
+/** The typed form. Its preview sticks to the top while the walls scroll beneath it. */
+export function RoomForm({ editor, fields, methodTabs }: Props): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    const { height, fontScale } = useWindowDimensions()
+    const { draft, evaluation, updateDraft } = editor
+    const isPreviewSticky = height / fontScale >= MIN_STICKY_WINDOW_HEIGHT
+
+    return (
+        <KeyboardAwareScrollView
+            bottomOffset={FIELD_CLEARANCE * fontScale}
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={isPreviewSticky ? [PREVIEW_CHILD_INDEX] : []}
+        >
+            <View style={styles.details}>
+                <TextField
+                    {...fields.getFieldProps('name')}
+                    label={t('editor.name')}
+                    returnKeyType="next"
+                    submitBehavior="submit"
+                    value={draft.name}
+                    onChangeText={(name) => {
+                        updateDraft({ name })
+                    }}
+                    onSubmitEditing={() => {
+                        fields.focusField(`length:${draft.outline.walls[0].id}`)
+                    }}
+                />
+                <TextField
+                    {...fields.getFieldProps('notes')}
+                    label={t('editor.notes')}
+                    multiline
+                    value={draft.notes}
+                    onChangeText={(notes) => {
+                        updateDraft({ notes })
+                    }}
+                    style={styles.notes}
+                />
+                {methodTabs}
+            </View>
+            <View
+                style={[
+                    styles.previewContainer,
+                    { backgroundColor: colors.background },
+                ]}
+            >
+                <Panel
+                    style={[
+                        styles.preview,
+                        { minHeight: height * PREVIEW_HEIGHT_FRACTION },
+                    ]}
+                >
+                    <OutlineDrawing
+                        evaluation={evaluation}
+                        activeFieldId={fields.activeFieldId}
+                    />
+                    <OutlineSummary
+                        evaluation={evaluation}
+                        isApproximate={draft.isApproximate}
+                    />
+                </Panel>
+            </View>
+            <DimensionFields editor={editor} fields={fields} />
+        </KeyboardAwareScrollView>
+    )
+}
+
+const styles = StyleSheet.create({
+    details: { gap: 8, paddingHorizontal: 16, paddingBottom: 8 },
+    notes: { marginBottom: 4 },
+    previewContainer: { paddingHorizontal: 16, paddingVertical: 4 },
+    preview: { flexDirection: 'row', gap: 4, padding: 4, paddingRight: 12 },
+})
