@@ -3,7 +3,8 @@ const {
     getIOSPreset,
 } = require('jest-expo/config/getPlatformPreset')
 
-const SCRIPT_PATTERN = '\\.[jt]sx?$'
+const PRESET_TRANSFORM_PATTERN = '\\.[jt]sx?$'
+const TRANSFORM_PATTERN = '\\.m?[jt]sx?$'
 
 /** Name prefixes of the packages that ship ES modules or Flow, which Jest has to transform. */
 const TRANSFORMED_PACKAGES = [
@@ -14,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
     '@reduxjs',
     'immer',
     'd3-',
+    'fast-check',
+    'pure-rand',
     'internmap',
     'nanoevents',
     'markdown-table',
@@ -33,14 +36,16 @@ const commonOptions = {
 
 /** Returns a project that runs `testMatch` on `preset`, with React Compiler as in the app. */
 function createNativeProject(displayName, preset, testMatch) {
-    const [transformer, options] = preset.transform[SCRIPT_PATTERN]
+    const [transformer, options] = preset.transform[PRESET_TRANSFORM_PATTERN]
     const caller = { ...options.caller, supportsReactCompiler: true }
     return {
         ...commonOptions,
         displayName,
         testMatch,
         preset: `jest-expo/${caller.platform}`,
-        transform: { [SCRIPT_PATTERN]: [transformer, { ...options, caller }] },
+        transform: {
+            [TRANSFORM_PATTERN]: [transformer, { ...options, caller }],
+        },
         resolver: 'react-native-reanimated/jest/resolver',
         setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
     }
@@ -60,7 +65,10 @@ module.exports = {
             displayName: 'node',
             testMatch: ['**/*.test.ts', '!**/src/services/expo/**'],
             transform: {
-                [SCRIPT_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }],
+                [TRANSFORM_PATTERN]: [
+                    '@swc/jest',
+                    { jsc: { target: 'es2022' } },
+                ],
             },
         },
         createNativeProject('ios', getIOSPreset(), [

@@ -14,6 +14,9 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.dontMock('react-native-reanimated')
 setUpTests()
 
+// redux-persist logs a failed write outside production builds, as well as reporting it to the app.
+const EXPECTED_MESSAGE = 'Error storing data'
+
 // A warning or an error on the console fails the test that caused it.
 let consoleMessages: unknown[][] = []
 
@@ -21,7 +24,9 @@ beforeEach(() => {
     consoleMessages = []
     for (const method of ['warn', 'error'] as const) {
         jest.spyOn(console, method).mockImplementation((...message) => {
-            consoleMessages.push(message)
+            if (message[0] !== EXPECTED_MESSAGE) {
+                consoleMessages.push(message)
+            }
         })
     }
 })

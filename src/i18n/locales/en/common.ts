@@ -1,1 +1,20 @@
-export const common = {}
+export const common = {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    save: 'Save',
+    delete: 'Delete',
+    deleteFailed: 'Could not delete. Try again.',
+    undo: 'Undo',
+    retry: 'Retry',
+    loading: 'Loading',
+    openSettings: 'Open settings',
+    disclaimer: 'Estimate only. Check with a certified tool before drilling.',
+    tabs: { scan: 'Scan', rooms: 'Rooms', settings: 'Settings' },
+    discard: {
+        title: 'Discard changes?',
+        description: 'What you entered here has not been saved.',
+        confirm: 'Discard',
+        cancel: 'Keep editing',
+    },
+}

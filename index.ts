@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo'
+import { createApp } from './src/createApp'
+import { createExpoServices } from './src/services/expo/createExpoServices'
+
+registerRootComponent(createApp(createExpoServices()))

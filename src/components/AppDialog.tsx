@@ -1,0 +1,105 @@
+import { useIsFocused } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Dialog, Portal } from 'react-native-paper'
+import { ActionButton } from './ActionButton'
+import { InlineMessage } from './InlineMessage'
+import { SecondaryText } from './SecondaryText'
+
+interface Props {
+    readonly title: string
+    readonly description?: string
+    /** Why the confirmed action failed. */
+    readonly error?: string
+    readonly confirm?: {
+        label: string
+        onPress: () => void
+        isDestructive?: boolean
+        isBusy?: boolean
+    }
+    readonly dismissLabel?: string
+    readonly onDismiss: () => void
+    readonly children?: ReactNode
+}
+
+/** A dialog that is visible while it is mounted. It scrolls, and stays above the keyboard. */
+export function AppDialog({
+    title,
+    description,
+    error,
+    confirm,
+    dismissLabel,
+    onDismiss,
+    children,
+}: Props): ReactNode {
+    const { t } = useTranslation()
+    const keyboardHeight = useKeyboardState((state) => state.height)
+    const isFocused = useIsFocused()
+
+    // A portal would cover a screen that opens on top, such as the Paywall.
+    if (!isFocused) {
+        return null
+    }
+
+    return (
+        <Portal>
+            <Dialog
+                visible
+                dismissable={!confirm?.isBusy}
+                onDismiss={onDismiss}
+                style={[styles.dialog, { marginBottom: keyboardHeight + 24 }]}
+            >
+                <Dialog.Title>{title}</Dialog.Title>
+                <ScrollView
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                >
+                    {description !== undefined && (
+                        <SecondaryText>{description}</SecondaryText>
+                    )}
+                    {children}
+                    {error !== undefined && <InlineMessage text={error} />}
+                </ScrollView>
+                <View style={styles.actions}>
+                    <ActionButton
+                        variant="text"
+                        label={dismissLabel ?? t('common.cancel')}
+                        isDisabled={confirm?.isBusy}
+                        onPress={onDismiss}
+                    />
+                    {confirm && (
+                        <ActionButton
+                            variant={
+                                confirm.isDestructive ? 'destructive' : 'text'
+                            }
+                            label={confirm.label}
+                            isBusy={confirm.isBusy}
+                            onPress={confirm.onPress}
+                        />
+                    )}
+                </View>
+            </Dialog>
+        </Portal>
+    )
+}
+
+const styles = StyleSheet.create({
+    dialog: {
+        flexShrink: 1,
+        width: '88%',
+        maxWidth: 400,
+        alignSelf: 'center',
+        marginHorizontal: 0,
+        marginTop: 24,
+    },
+    content: { gap: 16, paddingHorizontal: 24 },
+    actions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        padding: 16,
+    },
+})

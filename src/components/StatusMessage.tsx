@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { useAppTheme } from '../theme/theme'
+import { IconCircle, type IconTone } from './IconCircle'
+
+interface Props {
+    readonly icon: string
+    readonly tone?: IconTone
+    readonly title: string
+    readonly description: string
+    /** The buttons for the next action. */
+    readonly children?: ReactNode
+}
+
+/** Fills its parent with an empty or error state: an icon, what happened and the next action. */
+export function StatusMessage({
+    icon,
+    tone = 'neutral',
+    title,
+    description,
+    children,
+}: Props): ReactNode {
+    const { colors } = useAppTheme()
+    return (
+        <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        >
+            <IconCircle icon={icon} tone={tone} size={104} />
+            <Text role="heading" variant="headlineSmall" style={styles.title}>
+                {title}
+            </Text>
+            <Text
+                variant="bodyMedium"
+                style={[styles.description, { color: colors.onSurfaceVariant }]}
+            >
+                {description}
+            </Text>
+            <View style={styles.actions}>{children}</View>
+        </ScrollView>
+    )
+}
+
+const styles = StyleSheet.create({
+    content: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: 24,
+    },
+    title: { marginTop: 20, textAlign: 'center' },
+    description: { maxWidth: 320, marginTop: 8, textAlign: 'center' },
+    actions: { minWidth: 144, maxWidth: '100%', gap: 8, marginTop: 24 },
+})

@@ -1,0 +1,9 @@
+import type { Unsubscribe } from './subscription'
+
+/** iOS reports `inactive` while a system sheet or prompt covers the app. */
+export type AppState = 'active' | 'inactive' | 'background'
+
+export interface AppStateService {
+    getState: () => AppState
+    subscribe: (listener: (state: AppState) => void) => Unsubscribe
+}
