@@ -6,15 +6,14 @@ import {
 } from './databaseControls'
 
 function createConnection(loading: Promise<Database>): DatabaseConnection {
+    async function runSql(sql: string, parameters?: SqlValue[]): Promise<void> {
+        const database = await loading
+        database.run(sql, parameters)
+    }
+
     return {
-        executeScript: async (sql) => {
-            const database = await loading
-            database.run(sql)
-        },
-        runStatement: async (sql, parameters = []) => {
-            const database = await loading
-            database.run(sql, parameters)
-        },
+        executeScript: runSql,
+        runStatement: runSql,
         selectRows: async <Row>(sql: string, parameters?: SqlValue[]) => {
             const statement = (await loading).prepare(sql, parameters)
             const rows: Row[] = []
@@ -37,15 +36,13 @@ export function createFakeDatabase(fileBytes?: Uint8Array): ControlledDatabase {
 
     return addDatabaseControls({
         openConnection: async () => {
-            if (loading) {
-                // export() closes and reopens the underlying connection.
-                const database = await loading
-                database.export()
-            }
             loading ??= initSqlJs().then(
                 (sqlJs) => new sqlJs.Database(fileBytes),
             )
-            return createConnection(loading)
+            const connection = createConnection(loading)
+            // ROLLBACK fails unless the previous connection left a transaction open.
+            await connection.executeScript('ROLLBACK').catch(() => undefined)
+            return connection
         },
     })
 }

@@ -115,7 +115,16 @@ async function transferBackup(
                 restoredSnapshotCount,
                 MAX_SNAPSHOT_COUNT,
             )
-            await transferRoom(backup, backupRoom, target, roomOptions)
+            const lastPointNumber = Math.max(
+                backupRoom.lastPointNumber,
+                stored?.lastPointNumber ?? 0,
+            )
+            await transferRoom(
+                backup,
+                { ...backupRoom, lastPointNumber },
+                target,
+                roomOptions,
+            )
         }
         reportProgress(roomOptions, 1)
     }

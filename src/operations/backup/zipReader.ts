@@ -15,7 +15,7 @@ const MAX_COMMENT_BYTES = 0xffff
 const MAX_CENTRAL_DIRECTORY_BYTES = 2_000_000
 const DEFLATE_METHOD = 8
 
-const STORED_CHUNK_BYTES = 256 * 1024
+const STORED_CHUNK_BYTES = 64 * 1024
 /** Deflate expands at most 1032 times, so one chunk inflates to at most 17 MB. */
 const DEFLATED_CHUNK_BYTES = 16 * 1024
 
@@ -169,8 +169,11 @@ export async function readZipEntry(
             )
         }
     }
+    if (compressedSize === 0) {
+        output.push(new Uint8Array(), true)
+    }
     assertIntact(
-        size === 0 || (output.size === size && output.crc === entry.crc),
+        output.size === size && output.crc === entry.crc,
         `Entry ${name} does not match its size and CRC-32`,
     )
     return content

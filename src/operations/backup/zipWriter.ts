@@ -2,7 +2,7 @@ import { Zip, ZipPassThrough } from 'fflate'
 import type { WriteChunk } from '../../services/files'
 
 /** The bytes whose checksum is computed between two writes, during which the JS thread is busy. */
-const CHUNK_BYTES = 256 * 1024
+const CHUNK_BYTES = 64 * 1024
 
 export interface ZipWriter {
     addEntry(name: string, content: Uint8Array): Promise<void>

@@ -1,0 +1,106 @@
+import { describe, expect, it, jest } from '@jest/globals'
+import { getDocumentAsync } from 'expo-document-picker'
+import { Directory, File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
+import type { SharedFile } from '../sharing'
+import { createFileService } from './files'
+import { createSharingService } from './sharing'
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
+
+const sharing = createSharingService()
+
+async function createReportFile(): Promise<SharedFile> {
+    const uri = await createFileService().writeFile(
+        'temporary',
+        'Study.pdf',
+        'report',
+    )
+    return { uri, fileName: 'Study.pdf', mimeType: 'application/pdf' }
+}
+
+function mockPickedDirectory(name: string) {
+    const directory = Paths.document.createDirectory(name)
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory)
+    return directory
+}
+
+describe('shareFile', () => {
+    it('passes the MIME type for Android and the UTI for iOS', async () => {
+        const file = await createReportFile()
+        await sharing.shareFile(file)
+        expect(shareAsync).toHaveBeenCalledWith(file.uri, {
+            mimeType: 'application/pdf',
+            UTI: 'com.adobe.pdf',
+            dialogTitle: 'Study.pdf',
+        })
+    })
+})
+
+describe('saveFile', () => {
+    it('copies the content to the picked directory', async () => {
+        const directory = mockPickedDirectory('empty')
+        await sharing.saveFile(await createReportFile())
+        expect(await new File(directory, 'Study.pdf').text()).toBe('report')
+    })
+
+    it('numbers a duplicate name on iOS, and leaves that to the system on Android', async () => {
+        const directory = mockPickedDirectory('duplicate')
+        const existingFile = directory.createFile('Study.pdf', null)
+        const createFile = jest
+            .spyOn(directory, 'createFile')
+            .mockReturnValue(existingFile)
+        await sharing.saveFile(await createReportFile())
+        expect(createFile).toHaveBeenCalledWith(
+            Platform.OS === 'ios' ? 'Study (2).pdf' : 'Study.pdf',
+            'application/pdf',
+        )
+    })
+
+    it('deletes the partial file when copying fails', async () => {
+        const directory = mockPickedDirectory('partial')
+        const file = await createReportFile()
+        new File(file.uri).delete()
+        await expect(sharing.saveFile(file)).rejects.toThrow()
+        expect(directory.list()).toEqual([])
+    })
+
+    it.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
+        'treats %s as a cancellation',
+        async (code) => {
+            jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(
+                Object.assign(new Error(code), { code }),
+            )
+            expect(await sharing.saveFile(await createReportFile())).toBe(
+                'cancelled',
+            )
+        },
+    )
+})
+
+describe('pickZipFile', () => {
+    it('returns null when the picker is cancelled', async () => {
+        jest.mocked(getDocumentAsync).mockResolvedValue({
+            canceled: true,
+            assets: null,
+        })
+        expect(await sharing.pickZipFile()).toBeNull()
+    })
+
+    it('lets the picker copy the file on iOS, and copies it itself on Android', async () => {
+        const { uri } = await createReportFile()
+        jest.mocked(getDocumentAsync).mockResolvedValue({
+            canceled: false,
+            assets: [{ uri, name: 'backup.zip', lastModified: 0 }],
+        })
+        const isIos = Platform.OS === 'ios'
+        expect(await sharing.pickZipFile()).toBe(
+            isIos ? uri : `${Paths.cache.uri}temporary/picked.zip`,
+        )
+        expect(getDocumentAsync).toHaveBeenLastCalledWith(
+            expect.objectContaining({ copyToCacheDirectory: isIos }),
+        )
+    })
+})
