@@ -11,8 +11,6 @@ import { createWireDetector, type WireState } from './wire/wireDetector'
 const EMA_ALPHA = 0.2
 /** A longer time between two samples restarts every filter. */
 const MAX_GAP_MS = 500
-/** Added to a vibration's duration for the time that the actuator takes to start and stop. */
-const ACTUATOR_DELAY_MS = 20
 
 export interface PipelineOptions {
     baseline: Pick<Baseline, 'baselineMag' | 'noiseStd'>
@@ -51,7 +49,6 @@ function createSegment(
     const wireDetector = createWireDetector(startMs, baseline.noiseStd)
     let smoothedUt: number | undefined
     let latestMs = startMs
-    let disturbanceEndMs = -Infinity
 
     function createReading(
         { timestampMs, field }: Bin,
@@ -92,19 +89,13 @@ function createSegment(
         getLatestMs: () => latestMs,
         addSample: (sample) => {
             latestMs = sample.t
-            const wireState = wireDetector.addSample(
-                sample,
-                sample.t < disturbanceEndMs,
-            )
+            const wireState = wireDetector.addSample(sample)
             return collectBins(sample).map((bin) =>
                 createReading(bin, wireState),
             )
         },
         excludeVibration: (durationMs) => {
-            disturbanceEndMs = Math.max(
-                disturbanceEndMs,
-                latestMs + durationMs + ACTUATOR_DELAY_MS,
-            )
+            wireDetector.excludeVibration(latestMs, durationMs)
         },
     }
 }

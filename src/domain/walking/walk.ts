@@ -1,5 +1,8 @@
 import { computeMeanAngleDeg } from './heading'
 
+export const MIN_STEP_LENGTH_CM = 30
+export const MAX_STEP_LENGTH_CM = 120
+
 /** The measurements between two marked corners. */
 interface WalkSegment {
     /** One heading for each step that the accelerometer detected. */

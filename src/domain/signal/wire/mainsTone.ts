@@ -6,79 +6,165 @@ import { computeAliasHz, computeFourierMagnitude } from './spectrum'
 const MAINS_FREQUENCIES_HZ = [50, 60]
 /** Below this frequency, an aliased tone is indistinguishable from hand motion. */
 const MIN_ALIAS_HZ = 6
-const NOISE_OFFSETS_HZ = [2, 3, 4, 5, 6, 7, 8].flatMap((hz) => [-hz, hz])
-const MIN_DIFFERENCE_COUNT = 12
+const MIN_DIFFERENCE_COUNT = 8
 const MIN_AMPLITUDE_UT = 0.4
 const MIN_SPAN_FRACTION = 0.03
+const MIN_SPAN_FRACTION_WITH_REPEATS = 0.2
+/** Above this fraction of repeated samples, the phone reports faster than its sensor measures. */
+const MAX_REPEAT_FRACTION = 0.4
+/** The noise floor is the median power at these distances from the tone. */
+const NOISE_OFFSETS_HZ = [2, 3, 4, 5, 6, 7, 8].flatMap((hz) => [-hz, hz])
 const MIN_POWER_RATIO = 7
-const NYQUIST_MARGIN_HZ = 0.4
-const NYQUIST_RATIO_FACTOR = 1.4
-const HYSTERESIS_FACTOR = 0.6
+/** At the Nyquist frequency, noise has half the degrees of freedom, so the ratio rises by this fraction. */
+const NYQUIST_RATIO_INCREASE = 0.5
+/** Two measurements of one tone agree if the smaller is at least this fraction of the larger. */
+const MIN_AMPLITUDE_RATIO = 0.65
 
-type Difference = Omit<Sample, 'mag'>
+type Difference = Omit<WindowSample, 'mag'>
+
+interface Tone {
+    amplitudeUt: number
+    isAboveNoise: boolean
+}
 
 function isObservable(frequencyHz: number, sampleRateHz: number): boolean {
     return computeAliasHz(frequencyHz, sampleRateHz) >= MIN_ALIAS_HZ
 }
 
+/** Returns false if `sampleRateHz` aliases 50 or 60 Hz to below 6 Hz. */
 export function canObserveMains(sampleRateHz: number): boolean {
     return MAINS_FREQUENCIES_HZ.every((hz) => isObservable(hz, sampleRateHz))
 }
 
+/** First differences remove the background field and attenuate hand motion. */
 function computeDifferences(samples: readonly WindowSample[]): Difference[] {
-    const differences: Difference[] = []
-    for (let index = 1; index < samples.length; index++) {
-        const a = samples[index - 1]
-        const b = samples[index]
-        if (a.isDisturbed || b.isDisturbed) continue
-        differences.push({ t: b.t, x: b.x - a.x, y: b.y - a.y, z: b.z - a.z })
-    }
-    return differences
+    return samples.slice(1).map(({ t, x, y, z, isDisturbed }, index) => {
+        const previous = samples[index]
+        return {
+            t,
+            x: x - previous.x,
+            y: y - previous.y,
+            z: z - previous.z,
+            isDisturbed: isDisturbed || previous.isDisturbed,
+        }
+    })
 }
 
 function computeSpanUt(samples: readonly Sample[]): number {
-    const spans = (['x', 'y', 'z'] as const).map((axis) => {
-        const values = samples.map((sample) => sample[axis])
-        return Math.max(...values) - Math.min(...values)
-    })
-    return Math.hypot(...spans)
+    const computeRange = (values: number[]): number =>
+        Math.max(...values) - Math.min(...values)
+    return Math.hypot(
+        computeRange(samples.map(({ x }) => x)),
+        computeRange(samples.map(({ y }) => y)),
+        computeRange(samples.map(({ z }) => z)),
+    )
 }
 
-export function measureMainsToneUt(
-    { samples, sampleRateHz }: SampleWindow,
-    isActive: boolean,
-): number {
-    const differences = computeDifferences(samples)
-    if (differences.length < MIN_DIFFERENCE_COUNT) return 0
-    const factor = isActive ? HYSTERESIS_FACTOR : 1
+/** While the phone rotates, repeated samples mimic a tone in proportion to the field's span. */
+function getMinSpanFraction(differences: readonly Difference[]): number {
+    const repeatCount = differences.filter(
+        ({ x, y, z }) => x === 0 && y === 0 && z === 0,
+    ).length
+    return repeatCount > MAX_REPEAT_FRACTION * differences.length
+        ? MIN_SPAN_FRACTION_WITH_REPEATS
+        : MIN_SPAN_FRACTION
+}
 
-    function computeAmplitudeUt(frequencyHz: number): number {
-        const gain = Math.abs(Math.sin((Math.PI * frequencyHz) / sampleRateHz))
+/** Returns the overlap of a tone with its own alias: 1 at the Nyquist frequency, and near 0 from 0.5 Hz away. */
+function computeAliasOverlap(
+    differences: readonly Difference[],
+    frequencyHz: number,
+): number {
+    const unitVectors = differences.map(({ t }) => ({ t, x: 1, y: 0, z: 0 }))
+    return (
+        computeFourierMagnitude(unitVectors, 2 * frequencyHz) /
+        differences.length
+    )
+}
+
+function measureTone(
+    differences: readonly Difference[],
+    frequencyHz: number,
+    { samples, sampleRateHz }: SampleWindow,
+): Tone {
+    function computeAmplitudeUt(hz: number): number {
+        const differenceGain =
+            2 * Math.abs(Math.sin((Math.PI * hz) / sampleRateHz))
         return (
-            computeFourierMagnitude(differences, frequencyHz) /
-            (differences.length * gain)
+            (2 * computeFourierMagnitude(differences, hz)) /
+            (differences.length * differenceGain)
         )
     }
 
-    function measureToneUt(frequencyHz: number): number {
-        if (!isObservable(frequencyHz, sampleRateHz)) return 0
-        const amplitudeUt = computeAmplitudeUt(frequencyHz)
-        if (amplitudeUt < factor * MIN_AMPLITUDE_UT) return 0
-        if (amplitudeUt < factor * MIN_SPAN_FRACTION * computeSpanUt(samples))
-            return 0
-        const noiseUt =
-            median(NOISE_OFFSETS_HZ, (offsetHz) =>
-                computeAmplitudeUt(frequencyHz + offsetHz),
-            ) ?? 0
-        const isNearNyquist =
-            sampleRateHz / 2 - computeAliasHz(frequencyHz, sampleRateHz) <
-            NYQUIST_MARGIN_HZ
-        const minRatio =
-            factor *
-            MIN_POWER_RATIO *
-            (isNearNyquist ? NYQUIST_RATIO_FACTOR : 1)
-        return amplitudeUt ** 2 > minRatio * noiseUt ** 2 ? amplitudeUt : 0
+    if (differences.length < MIN_DIFFERENCE_COUNT)
+        return { amplitudeUt: 0, isAboveNoise: false }
+    const amplitudeUt = computeAmplitudeUt(frequencyHz)
+    if (
+        amplitudeUt < MIN_AMPLITUDE_UT ||
+        amplitudeUt < getMinSpanFraction(differences) * computeSpanUt(samples)
+    ) {
+        return { amplitudeUt: 0, isAboveNoise: false }
     }
 
-    return Math.max(...MAINS_FREQUENCIES_HZ.map(measureToneUt))
+    const noiseUt =
+        median(NOISE_OFFSETS_HZ, (offsetHz) =>
+            computeAmplitudeUt(frequencyHz + offsetHz),
+        ) ?? 0
+    const overlap = computeAliasOverlap(differences, frequencyHz)
+    const minRatio = MIN_POWER_RATIO * (1 + NYQUIST_RATIO_INCREASE * overlap)
+    return {
+        amplitudeUt: amplitudeUt / (1 + overlap),
+        isAboveNoise: amplitudeUt ** 2 > minRatio * noiseUt ** 2,
+    }
+}
+
+/**
+ * Tells a cable from the haptic actuator, given a tone measured between vibrations and on all
+ * samples. A cable has the same amplitude in both.
+ */
+function isCableTone(
+    undisturbed: Tone,
+    full: Tone,
+    wasDetected: boolean,
+): boolean {
+    // A vibration that outlasts its excluded interval inflates the undisturbed amplitude.
+    if (!wasDetected)
+        return (
+            undisturbed.isAboveNoise &&
+            full.amplitudeUt >= MIN_AMPLITUDE_RATIO * undisturbed.amplitudeUt
+        )
+    if (undisturbed.isAboveNoise) return full.amplitudeUt > 0
+    // Rapid vibrations leave few undisturbed samples, so all samples may continue a detection.
+    return (
+        full.isAboveNoise &&
+        undisturbed.amplitudeUt >= MIN_AMPLITUDE_RATIO * full.amplitudeUt
+    )
+}
+
+/** Returns the peak amplitude of a 50 or 60 Hz tone in the field vector, or 0 if there is none. */
+export function measureMainsToneUt(
+    window: SampleWindow,
+    wasDetected: boolean,
+): number {
+    const differences = computeDifferences(window.samples)
+    const undisturbedDifferences = differences.filter(
+        ({ isDisturbed }) => !isDisturbed,
+    )
+    const hasVibration = undisturbedDifferences.length < differences.length
+
+    function measureAmplitudeUt(frequencyHz: number): number {
+        if (!isObservable(frequencyHz, window.sampleRateHz)) return 0
+        const tone = measureTone(undisturbedDifferences, frequencyHz, window)
+        if (tone.amplitudeUt === 0) return 0
+        const isDetected = hasVibration
+            ? isCableTone(
+                  tone,
+                  measureTone(differences, frequencyHz, window),
+                  wasDetected,
+              )
+            : tone.isAboveNoise
+        return isDetected ? tone.amplitudeUt : 0
+    }
+
+    return Math.max(...MAINS_FREQUENCIES_HZ.map(measureAmplitudeUt))
 }

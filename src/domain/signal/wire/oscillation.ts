@@ -1,4 +1,5 @@
 import { greatest, range } from 'd3-array'
+import type { Sample } from '../sample'
 import { computeMean, computeVariance } from '../statistics'
 import type { SampleWindow } from './sampleWindow'
 import { computeFourierMagnitude } from './spectrum'
@@ -6,19 +7,21 @@ import { computeFourierMagnitude } from './spectrum'
 const MIN_AMPLITUDE_NOISE_RATIO = 2
 const MIN_CROSSING_COUNT = 4
 const MIN_SAMPLE_COUNT = 8
+/** In a shorter window, the field of one passing screw resembles a sine. */
+const MIN_DURATION_MS = 750
 /** Walking modulates the field at about 2 Hz. */
 const MIN_FREQUENCY_HZ = 3
-const MAX_FREQUENCY_HZ = 25
+const MAX_FREQUENCY_HZ = 25.5
 const FREQUENCY_STEP_HZ = 0.5
 const MIN_EXPLAINED_FRACTION = 0.7
-const FALSE_ALARM_PROBABILITY = 1e-5
+/** The accepted probability that white noise fits a sine of one given frequency. */
+const FALSE_ALARM_PROBABILITY = 1e-4
 
 function countMeanCrossings(values: readonly number[]): number {
     const mean = computeMean(values)
-    return values.filter(
-        (value, index) =>
-            index > 0 && value > mean !== values[index - 1] > mean,
-    ).length
+    return values
+        .slice(1)
+        .filter((value, index) => value > mean !== values[index] > mean).length
 }
 
 /** Returns √(2 · variance) of `magnitudes` if it exceeds 2 · `noiseStd` with at least 4 mean crossings, or else 0. */
@@ -33,6 +36,43 @@ export function measureFluctuationUt(
     return isFluctuating ? amplitudeUt : 0
 }
 
+/** Returns the largest fraction of the magnitude's variance that one frequency explains. */
+function computeExplainedFraction(
+    samples: readonly Sample[],
+    sampleRateHz: number,
+): number {
+    const magnitudes = samples.map(({ mag }) => mag)
+    const mean = computeMean(magnitudes)
+    const variance = computeVariance(magnitudes)
+    const deviations = samples.map(({ t, mag }) => ({
+        t,
+        x: mag - mean,
+        y: 0,
+        z: 0,
+    }))
+    const computeFraction = (hz: number): number =>
+        (2 * (computeFourierMagnitude(deviations, hz) / samples.length) ** 2) /
+        variance
+
+    // A sine crosses its mean twice per cycle, so the crossing count safely bounds the search.
+    const maxHz = Math.min(
+        MAX_FREQUENCY_HZ,
+        (sampleRateHz - FREQUENCY_STEP_HZ) / 2,
+        countMeanCrossings(magnitudes),
+    )
+    const coarseHz = greatest(
+        range(MIN_FREQUENCY_HZ, maxHz, FREQUENCY_STEP_HZ),
+        computeFraction,
+    )
+    if (coarseHz === undefined) return 0
+    const fineStepHz = FREQUENCY_STEP_HZ / 3
+    return Math.max(
+        ...[coarseHz - fineStepHz, coarseHz, coarseHz + fineStepHz].map(
+            computeFraction,
+        ),
+    )
+}
+
 /** Noise fits a sine more often when there are few samples, so the required fraction rises at low rates. */
 function computeMinExplainedFraction(sampleCount: number): number {
     return Math.max(
@@ -41,44 +81,25 @@ function computeMinExplainedFraction(sampleCount: number): number {
     )
 }
 
+/** Returns the amplitude of a periodic oscillation of the magnitude at 3 to 25 Hz, or 0 if there is none. */
 export function measureOscillationUt(
     window: SampleWindow,
     noiseStd: number,
 ): number {
     const samples = window.samples.filter(({ isDisturbed }) => !isDisturbed)
-    if (samples.length < MIN_SAMPLE_COUNT) return 0
-    const magnitudes = samples.map(({ mag }) => mag)
-    const amplitudeUt = measureFluctuationUt(magnitudes, noiseStd)
-    if (amplitudeUt === 0) return 0
+    if (
+        samples.length < MIN_SAMPLE_COUNT ||
+        samples[samples.length - 1].t - samples[0].t < MIN_DURATION_MS
+    )
+        return 0
 
-    const mean = computeMean(magnitudes)
-    const deviations = samples.map(({ t, mag }) => ({
-        t,
-        x: mag - mean,
-        y: 0,
-        z: 0,
-    }))
-    const computeFraction = (hz: number): number =>
-        ((2 * computeFourierMagnitude(deviations, hz)) /
-            samples.length /
-            amplitudeUt) **
-        2
-    const maxHz = Math.min(
-        MAX_FREQUENCY_HZ + FREQUENCY_STEP_HZ,
-        window.sampleRateHz / 2 - FREQUENCY_STEP_HZ,
-        countMeanCrossings(magnitudes),
+    const amplitudeUt = measureFluctuationUt(
+        samples.map(({ mag }) => mag),
+        noiseStd,
     )
-    const coarseHz = greatest(
-        range(MIN_FREQUENCY_HZ, maxHz, FREQUENCY_STEP_HZ),
-        computeFraction,
-    )
-    if (coarseHz === undefined) return 0
-    const fraction = Math.max(
-        ...[-1, 0, 1].map((step) =>
-            computeFraction(coarseHz + (step * FREQUENCY_STEP_HZ) / 3),
-        ),
-    )
-    return fraction >= computeMinExplainedFraction(samples.length)
-        ? amplitudeUt
-        : 0
+    const isPeriodic =
+        amplitudeUt > 0 &&
+        computeExplainedFraction(samples, window.sampleRateHz) >=
+            computeMinExplainedFraction(samples.length)
+    return isPeriodic ? amplitudeUt : 0
 }

@@ -1,7 +1,7 @@
 import type { Sample } from '../sample'
 
 export interface WindowSample extends Sample {
-    /** True if the phone's own actuator or speaker may have been active. */
+    /** True if the phone's haptic actuator may have been active. */
     isDisturbed: boolean
 }
 

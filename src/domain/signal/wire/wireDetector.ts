@@ -5,35 +5,40 @@ import type { WindowSample } from './sampleWindow'
 import { measureSampleRateHz } from './spectrum'
 
 const WINDOW_DURATION_MS = 1000
-const MIN_WINDOW_DURATION_MS = 400
+const FIRST_ANALYSIS_DELAY_MS = 400
 const ANALYSIS_INTERVAL_MS = 100
 /** Near 100 samples a second, a 50 Hz tone fades in and out. The hold bridges the fades. */
 const HOLD_DURATION_MS = 700
+/** Added to a vibration's duration for the time that the actuator takes to start and stop. */
+const ACTUATOR_DELAY_MS = 20
 
-/** The highest amplitudes of the hold period. Each is 0 if its test did not pass. */
-export interface WireState {
+/** The amplitude that each test measured, or 0 if it did not pass. */
+interface Amplitudes {
     mainsUt: number
     oscillationUt: number
+}
+
+/** The highest amplitudes of the hold period. */
+export interface WireState extends Amplitudes {
     mayMissMains: boolean
 }
 
 export interface WireDetector {
-    addSample(sample: Sample, isDisturbed: boolean): WireState
+    addSample(sample: Sample): WireState
+    /** Marks the samples of a vibration, because the actuator is an electromagnet. */
+    excludeVibration(startMs: number, durationMs: number): void
 }
 
-/** Creates a detector for consecutive samples from `startMs` on. */
+/** Creates a detector for valid samples whose timestamps increase from `startMs` without a gap. */
 export function createWireDetector(
     startMs: number,
     noiseStd: number,
 ): WireDetector {
     let samples: WindowSample[] = []
-    let results: {
-        timestampMs: number
-        mainsUt: number
-        oscillationUt: number
-    }[] = []
-    let nextAnalysisMs = startMs + MIN_WINDOW_DURATION_MS
+    let results: (Amplitudes & { timestampMs: number })[] = []
     let state: WireState = { mainsUt: 0, oscillationUt: 0, mayMissMains: false }
+    let nextAnalysisMs = startMs + FIRST_ANALYSIS_DELAY_MS
+    let disturbanceEndMs = -Infinity
 
     function analyzeWindow(timestampMs: number): WireState {
         samples = samples.filter(
@@ -42,11 +47,10 @@ export function createWireDetector(
         const window = { samples, sampleRateHz: measureSampleRateHz(samples) }
         const mainsUt = measureMainsToneUt(window, state.mainsUt > 0)
         const oscillationUt =
-            mainsUt > 0 || timestampMs - startMs < 900
-                ? 0
-                : measureOscillationUt(window, noiseStd)
+            mainsUt > 0 ? 0 : measureOscillationUt(window, noiseStd)
+
         results = results.filter(
-            (result) => timestampMs - result.timestampMs < HOLD_DURATION_MS,
+            (result) => timestampMs - result.timestampMs <= HOLD_DURATION_MS,
         )
         results.push({ timestampMs, mainsUt, oscillationUt })
         return {
@@ -59,8 +63,11 @@ export function createWireDetector(
     }
 
     return {
-        addSample: (sample, isDisturbed) => {
-            samples.push({ ...sample, isDisturbed })
+        addSample: (sample) => {
+            samples.push({
+                ...sample,
+                isDisturbed: sample.t < disturbanceEndMs,
+            })
             if (sample.t >= nextAnalysisMs) {
                 state = analyzeWindow(sample.t)
                 nextAnalysisMs = Math.max(
@@ -69,6 +76,12 @@ export function createWireDetector(
                 )
             }
             return state
+        },
+        excludeVibration: (vibrationStartMs, durationMs) => {
+            disturbanceEndMs = Math.max(
+                disturbanceEndMs,
+                vibrationStartMs + durationMs + ACTUATOR_DELAY_MS,
+            )
         },
     }
 }
