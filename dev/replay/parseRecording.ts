@@ -1,3 +1,4 @@
+import { median, pairs } from 'd3-array'
 import Papa from 'papaparse'
 import {
     createSample,
@@ -12,6 +13,8 @@ const DELIMITERS = [',', ';', '\t', '|']
 const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i
 /** A sensor can emit these values, so they are data for the pipeline and not a syntax error. */
 const NON_FINITE_PATTERN = /^[+-]?(nan|inf|infinity)$/i
+/** Outside this range of median sample intervals, the timestamps are in another unit. */
+const INTERVAL_RANGE_MS = { min: 0.5, max: 500 }
 
 export interface Recording {
     /** Unfiltered magnetometer samples, of which at least one is valid. */
@@ -96,6 +99,24 @@ function parseSample(
     return createSample(t, { x, y, z })
 }
 
+function validateSamples(samples: readonly Sample[], lineNumber: number): void {
+    const validSamples = samples.filter(isValidSample)
+    if (validSamples.length === 0) {
+        throw new Error(
+            `line ${lineNumber}: expected at least one finite, non-zero sample`,
+        )
+    }
+    const { min, max } = INTERVAL_RANGE_MS
+    const intervalMs = median(
+        pairs(validSamples, (a, b) => b.t - a.t).filter((ms) => ms > 0),
+    )
+    if (intervalMs !== undefined && (intervalMs < min || intervalMs > max)) {
+        throw new Error(
+            `line ${lineNumber}: ${TIME_COLUMN} must be in milliseconds, with samples ${min} to ${max} ms apart, got ${Number(intervalMs.toPrecision(3))}`,
+        )
+    }
+}
+
 /**
  * Parses a CSV recording with the columns `t_ms,x_ut,y_ut,z_ut` and optionally
  * `ax_ms2,ay_ms2,az_ms2`. Throws an error whose message starts with the line number.
@@ -115,11 +136,7 @@ export function parseRecording(csvText: string): Recording {
     const rows = allRows.slice(headerIndex + 1)
 
     const samples = rows.map((row) => parseSample(row, columns, FIELD_COLUMNS))
-    if (!samples.some(isValidSample)) {
-        throw new Error(
-            `line ${header.lineNumber + 1}: expected at least one finite, non-zero sample`,
-        )
-    }
+    validateSamples(samples, header.lineNumber + 1)
     const accelerations = rows
         .filter((row) =>
             ACCELERATION_COLUMNS.some(

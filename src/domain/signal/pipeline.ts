@@ -1,8 +1,9 @@
 import type { CapturedReading } from '../room'
 import type { Sensitivity } from '../settings'
-import { type Bin, createBinner } from './binning'
+import { type Bin, BIN_DURATION_MS, createBinner } from './binning'
 import type { Baseline } from './calibration'
 import { createDriftDetector } from './drift'
+import { createPeakDetector, type Peak } from './peaks/peakDetector'
 import { isFieldSaturated, isValidSample, type Sample } from './sample'
 import { computeMetalStrength, computeWireStrength } from './strength'
 import { computeMagnitude } from './vector'
@@ -11,6 +12,8 @@ import { createWireDetector, type WireState } from './wire/wireDetector'
 const EMA_ALPHA = 0.2
 /** A longer time between two samples restarts every filter. */
 const MAX_GAP_MS = 500
+/** Added to a vibration's duration for the time that the actuator takes to start and stop. */
+const ACTUATOR_DELAY_MS = 20
 
 export interface PipelineOptions {
     baseline: Pick<Baseline, 'baselineMag' | 'noiseStd'>
@@ -23,6 +26,10 @@ export interface Reading extends Bin {
     smoothedUt: number
     metal: CapturedReading
     wire: CapturedReading
+    /** A screw-like peak that was confirmed since the previous reading. */
+    peak: Peak | null
+    /** True if the bin overlaps a vibration. */
+    isDisturbed: boolean
     isSaturated: boolean
     hasDrifted: boolean
     mayMissMains: boolean
@@ -31,7 +38,7 @@ export interface Reading extends Bin {
 export interface SignalPipeline {
     /** Takes an unfiltered sample and returns a reading for each bin that it completes. */
     addSample(sample: Sample): Reading[]
-    /** Excludes a vibration that starts now from wire detection, because the actuator is an electromagnet. */
+    /** Excludes a vibration that starts now from wire and peak detection, because the actuator is an electromagnet. */
     excludeVibration(durationMs: number): void
 }
 
@@ -46,9 +53,12 @@ function createSegment(
 ): Segment {
     const collectBins = createBinner(startMs)
     const detectDrift = createDriftDetector()
-    const wireDetector = createWireDetector(startMs, baseline.noiseStd)
+    const detectWire = createWireDetector(startMs, baseline.noiseStd)
+    const peakDetector = createPeakDetector(startMs)
+    const pendingPeaks: Peak[] = []
     let smoothedUt: number | undefined
     let latestMs = startMs
+    let disturbanceEndMs = -Infinity
 
     function createReading(
         { timestampMs, field }: Bin,
@@ -79,6 +89,8 @@ function createSegment(
                 deltaUt: amplitudeUt,
                 pulsing: amplitudeUt > 0,
             },
+            peak: pendingPeaks.shift() ?? null,
+            isDisturbed: timestampMs - BIN_DURATION_MS < disturbanceEndMs,
             isSaturated: isFieldSaturated(field),
             hasDrifted: detectDrift(deltaUt, timestampMs),
             mayMissMains: wireState.mayMissMains,
@@ -89,13 +101,19 @@ function createSegment(
         getLatestMs: () => latestMs,
         addSample: (sample) => {
             latestMs = sample.t
-            const wireState = wireDetector.addSample(sample)
+            const isDisturbed = sample.t < disturbanceEndMs
+            const wireState = detectWire({ ...sample, isDisturbed })
+            const peak = isDisturbed ? null : peakDetector.addSample(sample)
+            if (peak) pendingPeaks.push(peak)
             return collectBins(sample).map((bin) =>
                 createReading(bin, wireState),
             )
         },
         excludeVibration: (durationMs) => {
-            wireDetector.excludeVibration(latestMs, durationMs)
+            disturbanceEndMs = Math.max(
+                disturbanceEndMs,
+                latestMs + durationMs + ACTUATOR_DELAY_MS,
+            )
         },
     }
 }
@@ -113,8 +131,9 @@ export function createSignalPipeline(options: PipelineOptions): SignalPipeline {
     return {
         addSample: (sample) => {
             if (!isValidSample(sample)) return []
-            if (candidate && isConsecutive(candidate.getLatestMs(), sample.t))
+            if (candidate && isConsecutive(candidate.getLatestMs(), sample.t)) {
                 segment = candidate
+            }
             candidate = undefined
 
             if (

@@ -18,7 +18,11 @@ export function createSample(t: number, { x, y, z }: Vector3): Sample {
 
 /** Returns false for non-finite values, and for the zero vector that iOS emits until it is ready. */
 export function isValidSample({ t, mag }: Sample): boolean {
-    return Number.isFinite(t) && Number.isFinite(mag) && mag > 0
+    return (
+        Math.abs(t) <= Number.MAX_SAFE_INTEGER &&
+        Number.isFinite(mag) &&
+        mag > 0
+    )
 }
 
 export function isFieldSaturated({ x, y, z }: Vector3): boolean {

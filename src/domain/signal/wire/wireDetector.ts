@@ -1,4 +1,3 @@
-import type { Sample } from '../sample'
 import { canObserveMains, measureMainsToneUt } from './mainsTone'
 import { measureOscillationUt } from './oscillation'
 import type { WindowSample } from './sampleWindow'
@@ -9,8 +8,6 @@ const FIRST_ANALYSIS_DELAY_MS = 400
 const ANALYSIS_INTERVAL_MS = 100
 /** Near 100 samples a second, a 50 Hz tone fades in and out. The hold bridges the fades. */
 const HOLD_DURATION_MS = 700
-/** Added to a vibration's duration for the time that the actuator takes to start and stop. */
-const ACTUATOR_DELAY_MS = 20
 
 /** The amplitude that each test measured, or 0 if it did not pass. */
 interface Amplitudes {
@@ -23,22 +20,15 @@ export interface WireState extends Amplitudes {
     mayMissMains: boolean
 }
 
-export interface WireDetector {
-    addSample(sample: Sample): WireState
-    /** Marks the samples of a vibration, because the actuator is an electromagnet. */
-    excludeVibration(startMs: number, durationMs: number): void
-}
-
-/** Creates a detector for valid samples whose timestamps increase from `startMs` without a gap. */
+/** Returns a function to call with each valid sample. Timestamps must increase from `startMs` without a gap. */
 export function createWireDetector(
     startMs: number,
     noiseStd: number,
-): WireDetector {
+): (sample: WindowSample) => WireState {
     let samples: WindowSample[] = []
     let results: (Amplitudes & { timestampMs: number })[] = []
     let state: WireState = { mainsUt: 0, oscillationUt: 0, mayMissMains: false }
     let nextAnalysisMs = startMs + FIRST_ANALYSIS_DELAY_MS
-    let disturbanceEndMs = -Infinity
 
     function analyzeWindow(timestampMs: number): WireState {
         samples = samples.filter(
@@ -62,26 +52,15 @@ export function createWireDetector(
         }
     }
 
-    return {
-        addSample: (sample) => {
-            samples.push({
-                ...sample,
-                isDisturbed: sample.t < disturbanceEndMs,
-            })
-            if (sample.t >= nextAnalysisMs) {
-                state = analyzeWindow(sample.t)
-                nextAnalysisMs = Math.max(
-                    nextAnalysisMs + ANALYSIS_INTERVAL_MS,
-                    sample.t,
-                )
-            }
-            return state
-        },
-        excludeVibration: (vibrationStartMs, durationMs) => {
-            disturbanceEndMs = Math.max(
-                disturbanceEndMs,
-                vibrationStartMs + durationMs + ACTUATOR_DELAY_MS,
+    return (sample) => {
+        samples.push(sample)
+        if (sample.t >= nextAnalysisMs) {
+            state = analyzeWindow(sample.t)
+            nextAnalysisMs = Math.max(
+                nextAnalysisMs + ANALYSIS_INTERVAL_MS,
+                sample.t,
             )
-        },
+        }
+        return state
     }
 }
