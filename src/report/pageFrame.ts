@@ -35,7 +35,7 @@ export function createHeaderBlock(
     date: Date,
     { t, formatters }: Localization,
 ): Block {
-    const title = createTitleBlock(room.name)
+    const title = createTitleBlock(room.name.replace(/\s+/g, ' '))
     const subtitle = [
         t('report.documentTitle'),
         formatters.formatDate(date),
