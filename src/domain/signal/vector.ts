@@ -25,3 +25,12 @@ export function computeDotProduct(a: Vector3, b: Vector3): number {
 export function computeMagnitude(vector: Vector3): number {
     return Math.sqrt(computeDotProduct(vector, vector))
 }
+
+/** Returns `start` at a `fraction` of 0 and `end` at a `fraction` of 1. */
+export function interpolateVectors(
+    start: Vector3,
+    end: Vector3,
+    fraction: number,
+): Vector3 {
+    return addVectors(start, scaleVector(subtractVectors(end, start), fraction))
+}
