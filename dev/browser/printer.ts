@@ -1,3 +1,4 @@
+import { pdf as createPdf } from 'tinypdf'
 import type { FileService } from '../../src/services/files'
 import type { PaperSize } from '../../src/services/printer'
 import {
@@ -9,11 +10,11 @@ import {
 const CSS_PX_PER_PT = 96 / 72
 const RASTER_SCALE = 2
 
-/** Draws `content` on one sheet through an SVG `foreignObject` and returns a JPEG data URI. */
+/** Draws `content` on one sheet through an SVG `foreignObject` and returns it as a JPEG. */
 async function rasterizeSheet(
     content: Element[],
     { widthPt, heightPt }: PaperSize,
-): Promise<string> {
+): Promise<Uint8Array> {
     const width = widthPt * CSS_PX_PER_PT
     const height = heightPt * CSS_PX_PER_PT
     const xml = content
@@ -27,27 +28,30 @@ async function rasterizeSheet(
     image.src = `data:image/svg+xml,${encodeURIComponent(svg.toWellFormed())}`
     await image.decode()
 
-    const canvas = document.createElement('canvas')
-    canvas.width = width * RASTER_SCALE
-    canvas.height = height * RASTER_SCALE
+    const canvas = new OffscreenCanvas(
+        width * RASTER_SCALE,
+        height * RASTER_SCALE,
+    )
     canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height)
-    return canvas.toDataURL('image/jpeg', 0.85)
+    const blob = await canvas.convertToBlob({
+        type: 'image/jpeg',
+        quality: 0.85,
+    })
+    return new Uint8Array(await blob.arrayBuffer())
 }
 
 const renderPdf: RenderPdf = async ({ html, paperSize }) => {
-    const { PDFDocument } = await import('pdf-lib')
     const { widthPt: width, heightPt: height } = paperSize
     const report = new DOMParser().parseFromString(html, 'text/html')
     const styleSheets = [...report.querySelectorAll('style')]
-    const pdf = await PDFDocument.create()
+    const pdf = createPdf()
     for (const page of report.body.children) {
-        const jpegUri = await rasterizeSheet([...styleSheets, page], paperSize)
-        pdf.addPage([width, height]).drawImage(await pdf.embedJpg(jpegUri), {
-            width,
-            height,
+        const jpeg = await rasterizeSheet([...styleSheets, page], paperSize)
+        pdf.page(width, height, (sheet) => {
+            sheet.image(jpeg, 0, 0, width, height)
         })
     }
-    return pdf.save()
+    return pdf.build()
 }
 
 /** A page script cannot print to a file, so this printer makes a PDF of one image per page block. */
