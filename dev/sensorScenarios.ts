@@ -84,8 +84,8 @@ export const SENSOR_SCENARIOS = {
     'screw-stop': {
         path: createWaypointPath([
             [1000, 0],
-            [8000, 66],
-            [9500, 71],
+            [8500, 66],
+            [10_000, 69],
         ]),
         sources: SCREWS,
     },

@@ -10,6 +10,7 @@ import {
     type PipelineOptions,
     type Reading,
 } from '../domain/signal/pipeline'
+import { STALL_TIMEOUT_MS } from '../domain/signal/sample'
 import { VIBRATION_DURATIONS_MS } from '../services/haptics'
 import type { MagnetometerService } from '../services/magnetometer'
 
@@ -17,7 +18,6 @@ import type { MagnetometerService } from '../services/magnetometer'
 export const READOUT_INTERVAL_MS = 125
 /** Without a new reading for this long, the last one is no longer shown. */
 export const READING_TIMEOUT_MS = 500
-const STALL_TIMEOUT_MS = 2000
 
 export type SensorFault = 'stalled' | 'saturated'
 export type ScanFeedback = FeedbackEvent | { type: 'peak' }

@@ -45,6 +45,8 @@ export function useScanFeedback(isScanning: boolean): FeedbackPlayer {
             () => false,
             () => true,
         )
+        // Releasing a player can reject its pending tone.
+        if (playerRef.current !== player) return
         // Setting an unchanged value can still cost a render, up to 10 times a second.
         if (hasFailed !== hasToneFailed) setHasToneFailed(hasFailed)
     }

@@ -29,7 +29,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle)
 
 function computeFigureEightPoint(angle: number): [x: number, y: number] {
     'worklet'
-    return [84 * Math.sin(angle), -22 - 36 * Math.sin(2 * angle)]
+    return [76 * Math.sin(angle), -18 - 32 * Math.sin(2 * angle)]
 }
 
 const FIGURE_EIGHT_POINTS = range(0, 2 * Math.PI, 0.05)

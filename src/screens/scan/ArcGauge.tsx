@@ -17,7 +17,8 @@ import { TABULAR_FIGURES } from '../../theme/typography'
 import { GaugeRings } from './GaugeRings'
 import { GaugeScale } from './GaugeScale'
 
-const MIN_SCALE = 0.52
+const MIN_SCALE = 0.48
+const MAX_SCALE = 1.1
 const RING_RADIUS = 94
 
 interface Props extends Pick<ScanSharedValues, 'level' | 'pulseCount'> {
@@ -38,7 +39,7 @@ export function ArcGauge({
     const { width, height, onLayout } = useLayoutSize()
     const scale = Math.max(
         MIN_SCALE,
-        Math.min(width / GAUGE_WIDTH, height / GAUGE_HEIGHT),
+        Math.min(width / GAUGE_WIDTH, height / GAUGE_HEIGHT, MAX_SCALE),
     )
     const band = strength === null ? null : getBand(strength)
     // In light mode, the signal colours have a contrast below 4.5 on the tinted rings.
@@ -125,7 +126,7 @@ const styles = StyleSheet.create({
     center: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
     limits: {
         position: 'absolute',
-        top: '91%',
+        bottom: -4,
         width: '100%',
         flexDirection: 'row',
         justifyContent: 'space-between',

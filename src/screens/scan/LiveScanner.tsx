@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     tipsButton: { position: 'absolute', top: 4, right: -12 },
     chips: {
         minHeight: 52,
+        paddingVertical: 2,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',

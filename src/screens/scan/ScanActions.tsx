@@ -96,12 +96,13 @@ export function ScanActions({
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: 8, paddingTop: 14 },
+    row: { flexDirection: 'row', gap: 8, marginTop: 14 },
     button: { flexGrow: 1, maxWidth: '60%', paddingHorizontal: 12 },
     saveButton: { flexShrink: 1 },
     badge: {
         position: 'absolute',
-        top: 3,
+        bottom: '100%',
+        marginBottom: -9,
         right: 14,
         flexDirection: 'row',
         alignItems: 'center',

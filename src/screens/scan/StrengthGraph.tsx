@@ -48,7 +48,7 @@ export function StrengthGraph({ level, trace, band }: Props): ReactNode {
 
     return (
         <View style={styles.container}>
-            <View onLayout={onLayout} style={styles.plot}>
+            <View testID="graph-plot" onLayout={onLayout} style={styles.plot}>
                 {[MEDIUM_BAND.min, MEDIUM_BAND.max].map((threshold) => (
                     <View
                         key={threshold}
@@ -90,6 +90,7 @@ export function StrengthGraph({ level, trace, band }: Props): ReactNode {
                 />
                 {band && (
                     <Animated.View
+                        testID="graph-dot"
                         style={[
                             styles.dot,
                             {
@@ -124,7 +125,7 @@ const styles = StyleSheet.create({
         paddingRight: 4,
         paddingTop: 8,
     },
-    plot: { flexGrow: 1, minHeight: 32 },
+    plot: { flexGrow: 1, minHeight: 28 },
     threshold: {
         position: 'absolute',
         width: '100%',

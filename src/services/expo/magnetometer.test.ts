@@ -4,7 +4,15 @@ import { Magnetometer, MagnetometerUncalibrated } from 'expo-sensors'
 import { Platform } from 'react-native'
 import { createMagnetometerService } from './magnetometer'
 
-jest.mock('expo-sensors')
+jest.mock('expo-sensors', () => ({
+    Magnetometer: {
+        addListener: jest.fn(),
+        isAvailableAsync: jest.fn(),
+        requestPermissionsAsync: jest.fn(),
+        setUpdateInterval: jest.fn(),
+    },
+    MagnetometerUncalibrated: { isAvailableAsync: jest.fn() },
+}))
 
 const sensor = jest.mocked(Magnetometer)
 const rawSensor = jest.mocked(MagnetometerUncalibrated)

@@ -1,7 +1,7 @@
 import type { scan as english } from '../en/scan'
 
 export const scan: typeof english = {
-    title: 'Scannen',
+    title: 'Scan',
     recalibrate: 'Kalibrieren',
     mute: 'Stummschalten',
     unmute: 'Stummschaltung aufheben',

@@ -1,0 +1,237 @@
+import { describe, expect, it, jest } from '@jest/globals'
+import { screen } from '@testing-library/react-native'
+import { advanceTime } from '../../test/renderApp'
+import {
+    countFeedbackEvents,
+    getGauge,
+    getGaugeStrength,
+    playScenario,
+    POWERED_LINE_LABEL,
+    renderScan,
+} from '../../test/scanScreen'
+
+describe('gauge', () => {
+    it.each([
+        ['offset-4-ut', /^1\d of 100, Low$/],
+        ['offset-10-ut', /^3\d of 100, Medium$/],
+        ['offset-20-ut', /^7\d of 100, Strong$/],
+    ] as const)('describes %s as %s', async (scenario, text) => {
+        const app = await renderScan()
+
+        await playScenario(app, scenario, 1000)
+
+        expect(getGauge()).toHaveAccessibilityValue({ text })
+    })
+
+    it('reads 100 for 20 µT at high sensitivity', async () => {
+        const app = await renderScan({ settings: { sensitivity: 'high' } })
+
+        await playScenario(app, 'offset-20-ut', 1000)
+
+        expect(getGaugeStrength()).toBe(100)
+    })
+
+    it('leaves the Redux state unchanged while samples arrive', async () => {
+        const app = await renderScan()
+        const initialState = app.getState()
+
+        await playScenario(app, 'screw-pass', 2000)
+
+        expect(app.getState()).toBe(initialState)
+    })
+})
+
+describe('feedback', () => {
+    it('beeps at 1200 Hz for a strength of 100', async () => {
+        const app = await renderScan({ settings: { sensitivity: 'high' } })
+
+        await playScenario(app, 'offset-20-ut', 1000)
+
+        expect(app.services.audio.beeps.at(-1)?.pitchHz).toBe(1200)
+    })
+
+    it.each([
+        { soundOn: true, hapticsOn: false },
+        { soundOn: false, hapticsOn: true },
+    ])('follows the settings %j', async (settings) => {
+        const app = await renderScan({ settings })
+
+        await playScenario(app, 'offset-20-ut', 500)
+
+        const { audio, haptics } = app.services
+        expect({
+            soundOn: audio.beeps.length > 0,
+            hapticsOn: haptics.vibrations.length > 0,
+        }).toEqual(settings)
+    })
+
+    it('resumes after unmuting', async () => {
+        const app = await renderScan()
+        await app.pressButton('Mute')
+        await app.pressButton('Unmute')
+
+        await playScenario(app, 'offset-20-ut', 500)
+
+        expect(app.services.audio.beeps).not.toHaveLength(0)
+    })
+})
+
+describe('powered lines', () => {
+    it('shows the label in Metal mode', async () => {
+        const app = await renderScan()
+
+        await playScenario(app, 'cable-60-hz', 2000)
+
+        expect(screen.getByText(POWERED_LINE_LABEL)).toBeOnTheScreen()
+    })
+
+    it('plays one warning in Metal mode', async () => {
+        const app = await renderScan()
+
+        await playScenario(app, 'cable-60-hz', 4000)
+
+        expect(app.services.audio.cues).toEqual(['warning'])
+    })
+
+    it('stays silent over steel in Wire mode', async () => {
+        const app = await renderScan({ settings: { mode: 'wire' } })
+
+        await playScenario(app, 'screw-pass', 5000)
+
+        expect(countFeedbackEvents(app)).toBe(0)
+    })
+
+    it('asks for a load after a switch to Wire mode', async () => {
+        const app = await renderScan()
+
+        await app.user.press(screen.getByRole('radio', { name: 'Wire' }))
+        await advanceTime(200)
+
+        expect(
+            screen.getByText('Switch on a load, such as a kettle'),
+        ).toBeOnTheScreen()
+    })
+
+    it('warns that a 49.65 Hz sensor may miss them', async () => {
+        await renderScan({
+            settings: { mode: 'wire' },
+            controls: { sensorPhone: 'lowRate' },
+        })
+
+        await advanceTime(3000)
+
+        expect(
+            screen.getByText('This phone may miss powered lines'),
+        ).toBeOnTheScreen()
+    })
+})
+
+describe('peak hold', () => {
+    async function passSteel() {
+        const app = await renderScan({
+            settings: { sensitivity: 'high' },
+            controls: { subscription: 'active' },
+        })
+        await playScenario(app, 'offset-20-ut', 500)
+        await playScenario(app, 'rest', 1000)
+        return app
+    }
+
+    it('saves the peak once the live strength has fallen', async () => {
+        const app = await passSteel()
+
+        await app.pressButton('Save point to room')
+
+        expect(app.getState().session.pendingReading).toMatchObject({
+            strength: 100,
+            mode: 'metal',
+        })
+    })
+
+    it('shows that a tap saves the peak', async () => {
+        await passSteel()
+
+        expect(screen.getByHintText('Peak 100')).toHaveTextContent(
+            /Save point to room/,
+        )
+    })
+
+    it('shows that a tap saves the live reading after the peak is dismissed', async () => {
+        const app = await passSteel()
+
+        await app.pressButton('Dismiss peak 100')
+        await advanceTime(200)
+
+        expect(screen.getByHintText('Live 0')).toHaveTextContent(
+            /Save point to room/,
+        )
+    })
+})
+
+describe('calibration prompts', () => {
+    it('links to Calibration when there is none', async () => {
+        const app = await renderScan({ calibration: null })
+
+        await app.user.press(
+            screen.getByRole('link', { name: /Calibrate to start scanning/ }),
+        )
+
+        expect(app.getPathname()).toBe('/calibration')
+    })
+
+    it('prompts and keeps scanning once the calibration is 30 minutes old', async () => {
+        const app = await renderScan()
+
+        jest.setSystemTime(Date.now() + 31 * 60_000)
+        await playScenario(app, 'offset-20-ut', 1000)
+
+        expect(
+            screen.getByRole('link', { name: /over 30 minutes old/ }),
+        ).toBeOnTheScreen()
+        expect(getGaugeStrength()).toBeGreaterThan(60)
+    })
+
+    it('prompts after 10 s at rest 20 µT from the baseline', async () => {
+        const app = await renderScan()
+
+        await playScenario(app, 'offset-20-ut', 11_000)
+
+        expect(
+            screen.getByRole('link', { name: /background has changed/ }),
+        ).toBeOnTheScreen()
+    })
+})
+
+describe('premium actions', () => {
+    it('marks three actions as locked for a free user', async () => {
+        await renderScan()
+
+        expect(screen.getAllByHintText('Needs Premium')).toHaveLength(3)
+    })
+
+    it.each(['Pinpoint', 'Camera spots', 'Save point to room'])(
+        'opens the Paywall from %s for a free user',
+        async (name) => {
+            const app = await renderScan()
+
+            await app.pressButton(name)
+
+            expect(app.getPathname()).toBe('/paywall')
+        },
+    )
+
+    it.each([
+        ['Pinpoint', '/pinpoint'],
+        ['Camera spots', '/camera-spots'],
+        ['Save point to room', '/save-point'],
+    ])('opens %s for a premium user', async (name, expectedPathname) => {
+        const app = await renderScan({
+            settings: { isSensorPositionSkipped: true },
+            controls: { subscription: 'active' },
+        })
+
+        await app.pressButton(name)
+
+        expect(app.getPathname()).toBe(expectedPathname)
+    })
+})
