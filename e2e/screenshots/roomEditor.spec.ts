@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { createDemoRooms } from '../../dev/demo/demoRooms'
 import { typeRoom } from '../support/roomEditor'
 import { test } from '../support/test'
@@ -14,7 +15,9 @@ test('new room', async ({
 }) => {
     await launchApp({ url: '/rooms', controls: PREMIUM_CONTROLS })
     await pressButton(t('editor.newTitle'))
-    await page.getByText(t('editor.status.incomplete.title')).waitFor()
+    await expect(
+        page.getByText(t('editor.status.incomplete.title')),
+    ).toBeVisible()
     await captureScreen('editor-empty')
 
     await typeRoom(page, t, 'Study', ['400', '300', '400', '300'])
@@ -41,6 +44,9 @@ test('invalid outline', async ({
     await captureScreen('editor-walls-do-not-meet')
 
     await typeRoom(page, t, 'Study', ['400', '300', '250', '420'])
+    await expect(
+        page.getByText(t('editor.status.wallsCross.title')),
+    ).toBeVisible()
     await captureScreen('editor-walls-cross')
 
     await typeRoom(page, t, '', ['1,200', '4', '400', '300'])
@@ -72,6 +78,9 @@ test('room with points', async ({
 
     await typeRoom(page, t, 'Living room', ['350 cm', '290 cm', '50 cm'])
     await pressButton(t('common.save'))
+    await expect(
+        page.getByText(t('editor.conflicts.explanation')),
+    ).toBeVisible()
     await captureScreen('editor-points-do-not-fit')
 })
 
@@ -81,6 +90,6 @@ test('walked room', async ({ page, t, launchApp, captureScreen }) => {
         rooms: createDemoRooms(),
         controls: PREMIUM_CONTROLS,
     })
-    await page.getByText(t('editor.approximate')).waitFor()
+    await expect(page.getByText(t('editor.approximate'))).toBeVisible()
     await captureScreen('editor-approximate')
 })

@@ -9,7 +9,7 @@ const MAX_TEXT_LENGTH = 40
  * A text field for input to `parseLength`. Inches need a space, a slash and quotes, which a
  * decimal pad lacks; Android maps `numbers-and-punctuation` to its text keyboard.
  */
-export function LengthField(props: TextFieldProps): ReactNode {
+export function LengthField(props: Readonly<TextFieldProps>): ReactNode {
     const { lengthUnit } = useFormatters()
     const units = useAppSelector((state) => state.settings.units)
     const hasTypedUnit = /[a-z'"’”′″]/i.test(props.value ?? '')

@@ -103,8 +103,8 @@ describe('validateCorners', () => {
         expect(validateCorners(corners)).toBeNull()
     })
 
-    it('accepts every star-shaped polygon', () => {
-        fc.assert(
+    it('accepts every star-shaped polygon', async () => {
+        await fc.assert(
             fc.property(roomCornersArbitrary, (corners) => {
                 expect(validateCorners(corners)).toBeNull()
             }),
@@ -112,8 +112,8 @@ describe('validateCorners', () => {
         )
     })
 
-    it('rejects every convex polygon with two adjacent corners swapped', () => {
-        fc.assert(
+    it('rejects every convex polygon with two adjacent corners swapped', async () => {
+        await fc.assert(
             fc.property(
                 fc.integer({ min: 4, max: 30 }),
                 fc.nat(),

@@ -44,14 +44,14 @@ function createSegment({ start, end }: PlanWall): Segment {
 }
 
 /** Returns true if the walls cross, touch or overlap, other than at a corner that they share. */
-function hasIntersection(wall: PlanWall, other: PlanWall): boolean {
-    if (hasCornerContact(wall, other) || hasCornerContact(other, wall)) {
+function hasIntersection(first: PlanWall, second: PlanWall): boolean {
+    if (hasCornerContact(first, second) || hasCornerContact(second, first)) {
         return true
     }
-    const isAdjacent = wall.end === other.start || wall.start === other.end
+    const isAdjacent = first.end === second.start || first.start === second.end
     return (
         !isAdjacent &&
-        createSegment(wall).intersect(createSegment(other)).length > 0
+        createSegment(first).intersect(createSegment(second)).length > 0
     )
 }
 

@@ -50,25 +50,38 @@ function hasAmbiguousSeparator(text: string, unit: UnitName): boolean {
     return !isEighthsOfInch && groupedCm < MAX_GROUPED_LENGTH_CM
 }
 
-/** Parses a decimal, a grouped number or a mixed fraction. */
-function parseQuantity(text: string, unit: UnitName): number | LengthError {
+function createFailure(error: LengthError): LengthResult {
+    return { lengthCm: null, error }
+}
+
+/** Rounding removes the floating-point error of a conversion, as in 4.35 * 100. */
+function createSuccess(lengthCm: number): LengthResult {
+    return { lengthCm: Number(lengthCm.toFixed(6)), error: null }
+}
+
+/** Parses a decimal, a grouped number or a mixed fraction of `unit`. */
+function parseTerm(text: string, unit: UnitName): LengthResult {
+    const { sizeCm } = UNITS[unit]
     const fraction = /^(?:(\d+) ?[ -] ?)?(\d+)\/(\d+)$/.exec(text)
     if (fraction) {
+        const wholePart = Number(fraction[1] || 0)
         const fractionalPart = Number(fraction[2]) / Number(fraction[3])
         return fractionalPart < 1
-            ? Number(fraction[1] || 0) + fractionalPart
-            : 'improperFraction'
+            ? createSuccess((wholePart + fractionalPart) * sizeCm)
+            : createFailure('improperFraction')
     }
-    if (hasAmbiguousSeparator(text, unit)) return 'ambiguousSeparator'
+    if (hasAmbiguousSeparator(text, unit)) {
+        return createFailure('ambiguousSeparator')
+    }
 
     // Removes the thousands separator from "1 200", "1,200.5" and "1.200,5".
     const decimal = text
         .replace(/^(\d{1,2})(?: (?=\d{3}\b)|,(?=\d{3}\.)|\.(?=\d{3},))/, '$1')
         .replace(',', '.')
-    const quantity = Number(decimal)
-    return /^[\d.]+$/.test(decimal) && Number.isFinite(quantity)
-        ? quantity
-        : 'malformed'
+    const lengthCm = Number(decimal) * sizeCm
+    return /^[\d.]+$/.test(decimal) && Number.isFinite(lengthCm)
+        ? createSuccess(lengthCm)
+        : createFailure('malformed')
 }
 
 /** Returns the unit of a number that has none and follows `previousUnit`, as in `9' 10` and `3 m 05`. */
@@ -82,14 +95,16 @@ function inferSubunit(
     return undefined
 }
 
-/** Sums `tokens`, which alternate between a quantity and its unit, in cm. */
+/** Sums `tokens`, which alternate between a quantity and its unit. */
 function sumTerms(
     tokens: readonly string[],
     defaultUnit: Units,
     previousUnit?: UnitName,
-): number | LengthError {
+): LengthResult {
     const [quantityText = '', unitText = '', ...remainingTokens] = tokens
-    if (quantityText === '') return unitText === '' ? 0 : 'malformed'
+    if (quantityText === '') {
+        return unitText === '' ? createSuccess(0) : createFailure('malformed')
+    }
 
     const impliedUnit = previousUnit
         ? inferSubunit(quantityText, previousUnit)
@@ -97,26 +112,22 @@ function sumTerms(
     const unit = unitText
         ? UNIT_NAMES.find((name) => UNITS[name].pattern.test(unitText))
         : impliedUnit
-    if (!unit) return unitText ? 'unknownUnit' : 'missingUnit'
+    if (!unit) return createFailure(unitText ? 'unknownUnit' : 'missingUnit')
     if (previousUnit && UNITS[previousUnit].subunit !== unit) {
-        return 'mixedUnits'
+        return createFailure('mixedUnits')
     }
 
-    const quantity = parseQuantity(quantityText, unit)
-    if (typeof quantity === 'string') return quantity
+    const term = parseTerm(quantityText, unit)
+    if (term.error) return term
     const remainder = sumTerms(remainingTokens, defaultUnit, unit)
-    if (typeof remainder === 'string') return remainder
-    return quantity * UNITS[unit].sizeCm + remainder
+    if (remainder.error) return remainder
+    return createSuccess(term.lengthCm + remainder.lengthCm)
 }
 
 /** Parses a typed length such as `300`, `3,05m` or `9'-10 1/2"`. A bare number is in `defaultUnit`. */
 export function parseLength(text: string, defaultUnit: Units): LengthResult {
     const input = normalizeInput(text)
-    if (input === '') return { lengthCm: null, error: 'empty' }
-    if (input.startsWith('-')) return { lengthCm: null, error: 'negative' }
-
-    const result = sumTerms(input.split(UNIT_DELIMITER), defaultUnit)
-    if (typeof result === 'string') return { lengthCm: null, error: result }
-    // Rounding removes the floating-point error of the conversion, as in 4.35 * 100.
-    return { lengthCm: Number(result.toFixed(6)), error: null }
+    if (input === '') return createFailure('empty')
+    if (input.startsWith('-')) return createFailure('negative')
+    return sumTerms(input.split(UNIT_DELIMITER), defaultUnit)
 }

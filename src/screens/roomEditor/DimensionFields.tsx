@@ -30,20 +30,21 @@ export function DimensionFields({ editor, fields }: Props): ReactNode {
     return (
         <View style={styles.container}>
             {draft.isApproximate && (
-                <InlineMessage
-                    tone="info"
-                    icon="approximately-equal"
-                    text={t('editor.approximate')}
-                >
+                <View style={styles.notice}>
+                    <InlineMessage
+                        tone="info"
+                        icon="approximately-equal"
+                        text={t('editor.approximate')}
+                    />
                     <ActionButton
                         variant="text"
+                        icon="check"
                         label={t('editor.markMeasured')}
-                        style={styles.messageAction}
                         onPress={() => {
                             updateDraft({ isApproximate: false })
                         }}
                     />
-                </InlineMessage>
+                </View>
             )}
             <OutlineToolbar editor={editor} />
             {rows.map(({ id }, index) => (
@@ -97,7 +98,7 @@ export function DimensionFields({ editor, fields }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     container: { gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
-    messageAction: { maxWidth: '36%' },
+    notice: { marginTop: 8, marginBottom: -8 },
     addButton: { marginTop: 8 },
     hint: { paddingHorizontal: 16, paddingVertical: 4 },
 })

@@ -102,9 +102,7 @@ export function OutlineDrawing({
                 {labels.map(({ wallLabel, text, x, y, rotationDeg }) => (
                     <CanvasText
                         key={wallLabel}
-                        x={x}
-                        y={y}
-                        transform={`rotate(${rotationDeg} ${x} ${y})`}
+                        transform={`translate(${x} ${y}) rotate(${rotationDeg})`}
                     >
                         {text}
                     </CanvasText>

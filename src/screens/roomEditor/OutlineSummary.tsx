@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text } from 'react-native-paper'
 import { SecondaryText } from '../../components/SecondaryText'
 import { computeAreaCm2 } from '../../domain/geometry/plan'
+import type { Wall } from '../../domain/geometry/walls'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useAppTheme } from '../../theme/theme'
 import type { DraftEvaluation } from './evaluateDraft'
@@ -16,6 +17,19 @@ interface Props {
     readonly isApproximate: boolean
 }
 
+/** Returns true if the row of `wall` has an invalid field or causes an outline error. */
+function needsCorrection(
+    { index, start }: Wall,
+    { fieldErrors, invalidWallIndices, estimatedWallIndices }: DraftEvaluation,
+): boolean {
+    return (
+        fieldErrors.has(`length:${start.id}`) ||
+        fieldErrors.has(`angle:${start.id}`) ||
+        (invalidWallIndices.includes(index) &&
+            !estimatedWallIndices.includes(index))
+    )
+}
+
 /** States whether the walls form a room, and if not, why. */
 export function OutlineSummary({
     evaluation,
@@ -25,8 +39,7 @@ export function OutlineSummary({
     const { colors, signalText } = useAppTheme()
     const { formatArea, formatLength, formatWallLabel } = useFormatters()
     const limitValues = useLimitValues()
-    const { status, corners, walls, invalidWallIndices, estimatedWallIndices } =
-        evaluation
+    const { status, corners, walls, estimatedWallIndices } = evaluation
 
     function getAppearance(): { icon: string; color: string } {
         if (status === 'closed')
@@ -38,20 +51,26 @@ export function OutlineSummary({
         return { icon: 'alert-circle', color: colors.error }
     }
 
+    function formatDescription(): string {
+        const wallLabels = walls
+            .filter((wall) => needsCorrection(wall, evaluation))
+            .map((wall) => formatWallLabel(wall.label))
+        const values = {
+            ...limitValues,
+            area: formatArea(computeAreaCm2(corners), { isApproximate }),
+            cornerCount: corners.length,
+            closingLength: formatLength(walls[walls.length - 1].lengthCm, {
+                isApproximate,
+            }),
+            wallLabels: wallLabels.slice(0, MAX_NAMED_WALL_COUNT).join(', '),
+        }
+        const hasTypedLength = estimatedWallIndices.length < walls.length
+        return status === 'incomplete' && hasTypedLength
+            ? t('editor.status.incomplete.remaining', values)
+            : t(`editor.status.${status}.description`, values)
+    }
+
     const { icon, color } = getAppearance()
-    const description = t(`editor.status.${status}.description`, {
-        ...limitValues,
-        area: formatArea(computeAreaCm2(corners), { isApproximate }),
-        cornerCount: corners.length,
-        closingLength: formatLength(walls[walls.length - 1].lengthCm, {
-            isApproximate,
-        }),
-        wallLabels: invalidWallIndices
-            .filter((index) => !estimatedWallIndices.includes(index))
-            .slice(0, MAX_NAMED_WALL_COUNT)
-            .map((index) => formatWallLabel(walls[index].label))
-            .join(', '),
-    })
 
     return (
         <View accessible aria-live="polite" style={styles.container}>
@@ -68,7 +87,7 @@ export function OutlineSummary({
             <SecondaryText
                 variant={status === 'closed' ? 'bodyMedium' : 'bodySmall'}
             >
-                {description}
+                {formatDescription()}
             </SecondaryText>
         </View>
     )

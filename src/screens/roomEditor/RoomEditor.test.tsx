@@ -43,6 +43,14 @@ async function saveNarrowedStudy() {
 }
 
 describe('typed walls', () => {
+    it('names the walls that still need a length', async () => {
+        await openEditor('/room/new')
+
+        await fillFields({ 'North wall': '400', 'South wall': '400' })
+
+        expect(screen.getByText('Next: East, West')).toBeOnTheScreen()
+    })
+
     it('gives the length of the closing wall after a wall is deleted', async () => {
         const app = await enterNewRoom()
 
@@ -101,6 +109,17 @@ describe('typed walls', () => {
 })
 
 describe('saving', () => {
+    it('resets isApproximate once the user has measured every wall', async () => {
+        const rooms = [buildRoom({ id: 'hallway', isApproximate: true })]
+        const app = await openEditor('/room/hallway/edit', { rooms })
+        await app.pressButton('I have measured every wall')
+
+        await app.pressButton('Save')
+
+        const [{ room }] = await listRooms(app.getStorage())
+        expect(room.isApproximate).toBe(false)
+    })
+
     it('asks for a missing name', async () => {
         const app = await openEditor('/room/new')
 

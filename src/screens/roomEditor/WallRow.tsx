@@ -6,6 +6,7 @@ import { LengthField } from '../../components/LengthField'
 import { TextField } from '../../components/TextField'
 import { computeInteriorAngleDeg } from '../../domain/geometry/outline'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useAppTheme } from '../../theme/theme'
 import { formatAngleValue } from './roomDraft'
 import type { FormFields } from './useFormFields'
 import type { DraftEditor } from './useRoomDraft'
@@ -19,6 +20,7 @@ interface Props {
 /** A wall's length and the angle of the corner after it. The last wall's angle is derived. */
 export function WallRow({ index, editor, fields }: Props): ReactNode {
     const { t } = useTranslation()
+    const { colors } = useAppTheme()
     const formatters = useFormatters()
     const rows = editor.draft.outline.walls
     const { walls } = editor.evaluation
@@ -29,6 +31,12 @@ export function WallRow({ index, editor, fields }: Props): ReactNode {
         walls[index],
         walls[(index + 1) % walls.length],
     )
+    const derivedAngleProps = {
+        value: formatAngleValue(derivedAngleDeg, formatters),
+        editable: false,
+        textColor: colors.onSurfaceVariant,
+        outlineColor: colors.outlineVariant,
+    }
     const submitProps: Pick<
         TextInputProps,
         'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
@@ -62,20 +70,17 @@ export function WallRow({ index, editor, fields }: Props): ReactNode {
                 suffix="°"
                 keyboardType="decimal-pad"
                 selectTextOnFocus
-                disabled={!nextRow}
-                value={
-                    nextRow
-                        ? angle.text
-                        : formatAngleValue(derivedAngleDeg, formatters)
-                }
+                value={angle.text}
                 onChangeText={(text) => {
                     editor.setWallText(id, 'angle', text)
                 }}
                 style={styles.angle}
+                {...(!nextRow && derivedAngleProps)}
             />
             <View style={styles.action}>
                 <IconAction
                     icon="trash-can-outline"
+                    iconColor={colors.onSurfaceVariant}
                     label={t('editor.deleteWall', { wallName })}
                     disabled={rows.length === 1}
                     onPress={() => {

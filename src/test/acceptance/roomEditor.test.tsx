@@ -35,13 +35,15 @@ describe('Room creation', () => {
         ])
     })
 
-    it('opens the map of the new room', async () => {
+    it('shows the rectangle on the Room Map', async () => {
         const app = await enterRectangle()
 
         await app.pressButton('Save')
 
         expect(
-            await screen.findByRole('heading', { name: 'Study' }),
+            await screen.findByRole('img', {
+                name: /North wall: 300\scm, East wall: 400\scm, South wall: 300\scm, West wall: 400\scm/,
+            }),
         ).toBeOnTheScreen()
     })
 })

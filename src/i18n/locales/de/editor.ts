@@ -30,7 +30,7 @@ export const editor: typeof english = {
     wallsReplaced: 'Wände ersetzt',
     approximate:
         'Längen aus Schritten sind ungefähr. Miss sie mit dem Maßband nach.',
-    markMeasured: 'Alle gemessen',
+    markMeasured: 'Ich habe jede Wand gemessen',
     saveBlocked: 'Nicht gespeichert. Korrigiere zuerst die Wände.',
     saveFailed: 'Der Raum wurde nicht gespeichert. {{reason}}',
     stopWalk: {
@@ -58,9 +58,10 @@ export const editor: typeof english = {
         incomplete: {
             title: 'Miss jede Wand',
             description: 'Beginne irgendwo und geh im Uhrzeigersinn vor.',
+            remaining: 'Weiter mit: {{wallLabels}}',
         },
         closed: {
-            title: 'Wände treffen sich',
+            title: 'Maße passen',
             description: '{{area}}\n{{cornerCount}} Ecken',
         },
         open: {
@@ -117,7 +118,7 @@ export const editor: typeof english = {
         pulsing_other:
             'Die Punkte {{pointNumbers}} markieren mögliche Stromleitungen.',
         explanation:
-            'Ein verschobener Punkt rückt an die nächste passende Stelle, also vielleicht weg vom Fundort. Scanne dort vor dem Bohren erneut.',
+            'Verschobene Punkte sind ungenau. Scanne dort vor dem Bohren erneut.',
         move_one: 'Verschieben und speichern',
         move_other: 'Verschieben und speichern',
         delete_one: 'Punkt löschen und speichern',

@@ -24,7 +24,7 @@ export const measure: typeof english = {
         mixedUnits:
             'Diese Einheiten passen nicht zusammen. Versuche 3 m 5 cm oder 9\' 10"',
         ambiguousSeparator:
-            'Komma oder Punkt kann Tausender oder Dezimalstellen meinen. Schreibe es wie 1200 oder 1,2',
+            'Tausender oder Kommazahl? Schreibe etwa 1200 oder 1,2',
         improperFraction:
             'Der Bruch muss kleiner als 1 sein. Schreibe ihn wie 118 1/2',
     },

@@ -28,7 +28,7 @@ export const editor = {
     wallsReplaced: 'Walls replaced',
     approximate:
         'Lengths from steps are approximate. Check them with a tape measure.',
-    markMeasured: 'All measured',
+    markMeasured: 'I have measured every wall',
     saveBlocked: 'Not saved. Correct the walls first.',
     saveFailed: 'Could not save the room. {{reason}}',
     stopWalk: {
@@ -55,6 +55,7 @@ export const editor = {
         incomplete: {
             title: 'Measure each wall',
             description: 'Start at any wall and go clockwise.',
+            remaining: 'Next: {{wallLabels}}',
         },
         closed: {
             title: 'Walls meet',
@@ -106,7 +107,7 @@ export const editor = {
         pulsing_one: 'Point {{pointNumbers}} marks a possible powered line.',
         pulsing_other: 'Points {{pointNumbers}} mark possible powered lines.',
         explanation:
-            'A moved point goes to the nearest position that fits, which may not be where you found it. Scan there again before drilling.',
+            'A moved point is only the nearest fit. Scan there again before drilling.',
         move_one: 'Move point and save',
         move_other: 'Move points and save',
         delete_one: 'Delete point and save',

@@ -20,8 +20,7 @@ export const measure = {
         unknownUnit: 'Unknown unit. Use mm, cm, m, in or ft',
         missingUnit: 'Add a unit after the last number',
         mixedUnits: 'These units do not go together. Try 3 m 5 cm or 9\' 10"',
-        ambiguousSeparator:
-            'The comma or point could mean thousands or decimals. Write it like 1200 or 1.2',
+        ambiguousSeparator: 'Thousands or decimals? Write it like 1200 or 1.2',
         improperFraction:
             'The fraction must be less than 1. Write it like 118 1/2',
     },
