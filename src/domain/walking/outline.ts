@@ -12,7 +12,7 @@ const ORIGIN: PlanPosition = { xCm: 0, yCm: 0 }
 /** A heading further than this from its expected axis means that a marked corner was not a turn. */
 const MAX_HEADING_ERROR_DEG = 55
 /** A closing error above this fraction of the walked distance is a wall that was not walked. */
-const MAX_CLOSING_ERROR_FRACTION = 0.25
+const MAX_CLOSING_ERROR_FRACTION = { squared: 0.08, unsquared: 0.25 }
 
 /** Dead reckoning: returns the origin, followed by the end of each wall. */
 export function traceWalls(walls: readonly WalkedWall[]): PlanPosition[] {
@@ -85,30 +85,40 @@ function closeWalls(walls: readonly WalkedWall[]): WalkedWall[] {
     })
 }
 
-/** Appends the wall back to the first corner if the user finished without walking it. */
-function appendMissingWall(
-    walls: readonly WalkedWall[],
-    isSquared: boolean,
-): readonly WalkedWall[] {
+function computeClosingWall(walls: readonly WalkedWall[]): WalkedWall {
     const end = traceWalls(walls)[walls.length]
-    const gap = {
+    return {
         headingDeg: computeBearingDeg(end, ORIGIN),
         lengthCm: computeDistanceCm(end, ORIGIN),
     }
-    // A right-angled room has at least 4 walls, however short the last one is.
-    const isWallMissing =
-        (isSquared && walls.length === 3) ||
-        gap.lengthCm >
-            MAX_CLOSING_ERROR_FRACTION * sum(walls, (wall) => wall.lengthCm)
-    if (!isWallMissing) return walls
-    if (!isSquared) return [...walls, gap]
+}
 
+/** Appends the wall back to the first corner if the user finished without walking it. */
+function appendMissingWall(
+    walls: readonly WalkedWall[],
+): readonly WalkedWall[] {
+    const closingWall = computeClosingWall(walls)
+    const maxErrorCm =
+        MAX_CLOSING_ERROR_FRACTION.unsquared *
+        sum(walls, (wall) => wall.lengthCm)
+    return closingWall.lengthCm > maxErrorCm ? [...walls, closingWall] : walls
+}
+
+/** A right-angled room has an even number of walls, at least 4, and a missing one runs across the last. */
+function appendMissingSquareWall(
+    walls: readonly WalkedWall[],
+): readonly WalkedWall[] {
+    if (walls.length % 2 === 0) return walls
+    const { headingDeg, lengthCm } = computeClosingWall(walls)
     const lastDeg = walls[walls.length - 1].headingDeg
     const acrossCm = translatePosition(
         ORIGIN,
-        gap.headingDeg - lastDeg,
-        gap.lengthCm,
+        headingDeg - lastDeg,
+        lengthCm,
     ).xCm
+    const maxErrorCm =
+        MAX_CLOSING_ERROR_FRACTION.squared * sum(walls, (wall) => wall.lengthCm)
+    if (walls.length > 3 && Math.abs(acrossCm) <= maxErrorCm) return walls
     return [
         ...walls,
         {
@@ -123,8 +133,8 @@ export function computeWalkedCorners(
     walls: readonly WalkedWall[],
     isSquared: boolean,
 ): PlanPosition[] {
-    const alignedWalls = isSquared ? squareWalls(walls) : walls
-    return traceWalls(
-        closeWalls(appendMissingWall(alignedWalls, isSquared)),
-    ).slice(0, -1)
+    const allWalls = isSquared
+        ? appendMissingSquareWall(squareWalls(walls))
+        : appendMissingWall(walls)
+    return traceWalls(closeWalls(allWalls)).slice(0, -1)
 }

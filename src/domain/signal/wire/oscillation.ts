@@ -12,7 +12,9 @@ const MIN_DURATION_MS = 750
 /** Walking modulates the field at about 2 Hz. */
 const MIN_FREQUENCY_HZ = 3
 const MAX_FREQUENCY_HZ = 25.5
-const FREQUENCY_STEP_HZ = 0.5
+/** A one-second window resolves 1 Hz, so this step cannot skip a dominant frequency. */
+const COARSE_STEP_HZ = 0.75
+const FINE_OFFSETS_HZ = [-0.3, -0.15, 0, 0.15, 0.3]
 const MIN_EXPLAINED_FRACTION = 0.7
 /** The accepted probability that white noise fits a sine of one given frequency. */
 const FALSE_ALARM_PROBABILITY = 1e-4
@@ -54,21 +56,20 @@ function computeExplainedFraction(
         (2 * (computeFourierMagnitude(deviations, hz) / samples.length) ** 2) /
         variance
 
-    // A sine crosses its mean twice per cycle, so the crossing count safely bounds the search.
+    // A sine crosses its mean twice per cycle, so the crossing count is an upper bound for the search.
     const maxHz = Math.min(
         MAX_FREQUENCY_HZ,
-        (sampleRateHz - FREQUENCY_STEP_HZ) / 2,
+        (sampleRateHz - COARSE_STEP_HZ) / 2,
         countMeanCrossings(magnitudes),
     )
     const coarseHz = greatest(
-        range(MIN_FREQUENCY_HZ, maxHz, FREQUENCY_STEP_HZ),
+        range(MIN_FREQUENCY_HZ, maxHz, COARSE_STEP_HZ),
         computeFraction,
     )
     if (coarseHz === undefined) return 0
-    const fineStepHz = FREQUENCY_STEP_HZ / 3
     return Math.max(
-        ...[coarseHz - fineStepHz, coarseHz, coarseHz + fineStepHz].map(
-            computeFraction,
+        ...FINE_OFFSETS_HZ.map((offsetHz) =>
+            computeFraction(coarseHz + offsetHz),
         ),
     )
 }
