@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import {
     addBillingPeriod,
     createFreeEntitlement,
@@ -16,14 +17,16 @@ test('Paywall: plans', async ({
         url: '/paywall',
         controls: { storeResponse: 'unreachable' },
     })
-    await page.getByText(t('premium.messages.unreachable')).waitFor()
+    await expect(
+        page.getByText(t('premium.messages.unreachable')),
+    ).toBeVisible()
     await captureScreen('paywall-plans-unreachable')
 
     await setControls({ storeResponse: 'slow' })
     await pressButton(t('common.retry'))
     await captureScreen('paywall-loading')
 
-    await page.getByRole('radiogroup').waitFor()
+    await expect(page.getByRole('radiogroup')).toBeVisible()
     await captureScreen('paywall-trial')
 })
 
@@ -36,11 +39,13 @@ test('Paywall: checkout', async ({
     captureScreen,
 }) => {
     await launchApp({ url: '/paywall', controls: { subscription: 'lapsed' } })
-    await page.getByRole('radiogroup').waitFor()
+    await expect(page.getByRole('radiogroup')).toBeVisible()
     await captureScreen('paywall-no-trial')
 
     await pressButton(t('premium.restore'))
-    await page.getByText(t('premium.messages.nothingToRestore')).waitFor()
+    await expect(
+        page.getByText(t('premium.messages.nothingToRestore')),
+    ).toBeVisible()
     await captureScreen('paywall-nothing-to-restore')
 
     for (const storeResponse of [
@@ -51,7 +56,9 @@ test('Paywall: checkout', async ({
     ] as const) {
         await setControls({ storeResponse })
         await pressButton(t('premium.subscribe'))
-        await page.getByText(t(`premium.messages.${storeResponse}`)).waitFor()
+        await expect(
+            page.getByText(t(`premium.messages.${storeResponse}`)),
+        ).toBeVisible()
         await captureScreen(`paywall-${storeResponse}`)
     }
 
@@ -71,14 +78,19 @@ test('Paywall: opened by a link on a device without a magnetometer', async ({
         url: '/room/new',
         controls: { sensorAvailability: 'missing' },
     })
-    await page.getByText(t('premium.noMagnetometer')).waitFor()
+    await expect(page.getByText(t('premium.noMagnetometer'))).toBeVisible()
     await captureScreen('paywall-no-magnetometer')
 
     await pressButton(t('common.close'))
     await captureScreen('paywall-locked-route')
 })
 
-test('Paywall: already premium', async ({ launchApp, captureScreen }) => {
+test('Paywall: already premium', async ({
+    page,
+    t,
+    launchApp,
+    captureScreen,
+}) => {
     await launchApp({
         url: '/paywall',
         controls: { subscription: 'active' },
@@ -89,22 +101,33 @@ test('Paywall: already premium', async ({ launchApp, captureScreen }) => {
             expiresAt: addBillingPeriod(Date.now(), 'yearly'),
         },
     })
+    await expect(page.getByText(t('premium.alreadyPremium'))).toBeVisible()
     await captureScreen('paywall-already-premium')
 })
 
 test('Settings: subscription status', async ({
+    page,
+    t,
     launchApp,
     setControls,
     captureScreen,
 }) => {
+    const titles = {
+        free: t('premium.status.freeTitle'),
+        trial: t('premium.plans.yearly.title'),
+        lapsed: t('premium.status.lapsedTitle'),
+        active: t('premium.plans.yearly.title'),
+    }
     await launchApp({ url: '/settings' })
-    for (const subscription of ['free', 'trial', 'active', 'lapsed']) {
+    for (const [subscription, title] of Object.entries(titles)) {
         await setControls({ subscription })
+        await expect(page.getByText(title)).toBeVisible()
         await captureScreen(`subscription-${subscription}`)
     }
 })
 
 test('Settings: legal screens', async ({
+    page,
     t,
     launchApp,
     pressButton,
@@ -113,6 +136,7 @@ test('Settings: legal screens', async ({
     await launchApp({ url: '/settings' })
     for (const name of ['privacy', 'terms', 'licenses'] as const) {
         await pressButton(new RegExp(t(`settings.${name}`)))
+        await expect(page.getByText(t(`legal.${name}.summary`))).toBeVisible()
         await captureScreen(`legal-${name}`)
         await pressButton(t('common.back'))
     }

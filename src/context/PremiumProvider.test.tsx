@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from '@jest/globals'
+import { afterEach, describe, expect, it, jest } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { createFreeEntitlement, type Entitlement } from '../domain/entitlement'
 import { advanceTime, renderApp, restartApp } from '../test/renderApp'
@@ -22,6 +22,11 @@ function launchOffline(url: string, remainingMs: number) {
         controls: { storeResponse: 'unreachable' },
     })
 }
+
+// Discards the system time that a test has set.
+afterEach(() => {
+    jest.useRealTimers()
+})
 
 describe('the gate', () => {
     it('opens the Paywall for a free user', async () => {
@@ -69,18 +74,18 @@ describe('the gate', () => {
     })
 
     it('trusts the cache offline until expiresAt', async () => {
-        const app = await launchOffline('/rooms', HOUR_MS)
+        const view = await launchOffline('/rooms', HOUR_MS)
 
-        await app.pressButton('New room')
+        await view.pressButton('New room')
 
-        expect(app.getPathname()).toBe('/room/new')
+        expect(view.getPathname()).toBe('/room/new')
     })
 
     it('blocks an action as soon as the clock passes expiresAt', async () => {
-        const app = await launchOffline('/rooms', HOUR_MS)
+        const view = await launchOffline('/rooms', HOUR_MS)
         jest.setSystemTime(Date.now() + HOUR_MS)
 
-        await app.pressButton('New room')
+        await view.pressButton('New room')
 
         expect(screen.getByText('Keep what you find')).toBeOnTheScreen()
     })
@@ -149,16 +154,16 @@ describe('the cached entitlement', () => {
     })
 
     it('is refreshed on foreground', async () => {
-        const app = await launchOffline('/terms', HOUR_MS)
-        await app.setControls({
+        const view = await launchOffline('/terms', HOUR_MS)
+        await view.setControls({
             appState: 'background',
             storeResponse: 'success',
         })
 
-        await app.setControls({ appState: 'active' })
+        await view.setControls({ appState: 'active' })
         await advanceTime(100)
 
-        expect(app.getState().entitlement.active).toBe(false)
+        expect(view.getState().entitlement.active).toBe(false)
     })
 
     it('survives a restart without a connection', async () => {
@@ -174,11 +179,11 @@ describe('the cached entitlement', () => {
     })
 
     it('survives "Delete all data"', async () => {
-        const app = await launchOffline('/settings', HOUR_MS)
-        await app.pressButton(/Delete all data/)
-        await app.pressButton('Delete everything')
+        const view = await launchOffline('/settings', HOUR_MS)
+        await view.pressButton(/Delete all data/)
+        await view.pressButton('Delete everything')
 
-        const { getState } = await restartApp(app)
+        const { getState } = await restartApp(view)
 
         expect(getState()).toMatchObject({
             settings: { safetyAcknowledged: false },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet } from 'react-native'
-import { Icon, List } from 'react-native-paper'
+import { List } from 'react-native-paper'
 import { Screen } from '../../components/Screen'
 import { SecondaryText } from '../../components/SecondaryText'
 import { useOpenUrl } from '../../hooks/useOpenUrl'
@@ -53,12 +53,8 @@ export function LicensesScreen(): ReactNode {
                         aria-label={item.name}
                         title={item.name}
                         titleNumberOfLines={4}
-                        right={({ color }) => (
-                            <Icon
-                                source="open-in-new"
-                                size={20}
-                                color={color}
-                            />
+                        right={(iconProps) => (
+                            <List.Icon {...iconProps} icon="open-in-new" />
                         )}
                         onPress={() => {
                             openUrl(item.url)

@@ -50,8 +50,14 @@ export function FeatureList({ isCompact }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    list: { gap: 8 },
-    grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+    list: { flexGrow: 1, justifyContent: 'space-evenly', gap: 4 },
+    grid: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'space-evenly',
+        rowGap: 8,
+    },
     cell: {
         minWidth: '50%',
         flexDirection: 'row',

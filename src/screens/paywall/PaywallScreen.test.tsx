@@ -10,11 +10,11 @@ function renderPaywall(controls: Record<string, string> = {}) {
 
 /** Opens the Paywall from Settings, and applies `storeResponse` after the plans have loaded. */
 async function openPaywall(storeResponse: string) {
-    const app = await renderApp({ url: '/settings' })
-    await app.pressButton(/Free plan/)
+    const view = await renderApp({ url: '/settings' })
+    await view.pressButton(/Free plan/)
     await advanceTime(100)
-    await app.setControls({ storeResponse })
-    return app
+    await view.setControls({ storeResponse })
+    return view
 }
 
 describe('plans', () => {
@@ -90,12 +90,12 @@ describe('plans', () => {
 
 describe('purchase', () => {
     it('stores the entitlement of the selected plan', async () => {
-        const app = await openPaywall('success')
-        await app.user.press(screen.getByRole('radio', { name: /^Monthly/ }))
+        const view = await openPaywall('success')
+        await view.user.press(screen.getByRole('radio', { name: /^Monthly/ }))
 
-        await app.pressButton('Subscribe')
+        await view.pressButton('Subscribe')
 
-        expect(app.getState().entitlement).toMatchObject({
+        expect(view.getState().entitlement).toMatchObject({
             active: true,
             plan: 'monthly',
             inTrial: false,
@@ -103,27 +103,27 @@ describe('purchase', () => {
     })
 
     it('closes the Paywall', async () => {
-        const app = await openPaywall('success')
+        const view = await openPaywall('success')
 
-        await app.pressButton('Start free trial')
+        await view.pressButton('Start free trial')
 
-        expect(app.getPathname()).toBe('/settings')
+        expect(view.getPathname()).toBe('/settings')
     })
 
     it('buys once on a double tap', async () => {
-        const app = await openPaywall('slow')
-        const purchase = jest.spyOn(app.services.billing, 'purchase')
+        const view = await openPaywall('slow')
+        const purchase = jest.spyOn(view.services.billing, 'purchase')
 
-        await app.pressButton('Start free trial')
-        await app.pressButton('Start free trial')
+        await view.pressButton('Start free trial')
+        await view.pressButton('Start free trial')
 
         expect(purchase).toHaveBeenCalledTimes(1)
     })
 
     it('disables the controls until the store answers', async () => {
-        const app = await openPaywall('slow')
+        const view = await openPaywall('slow')
 
-        await app.pressButton('Start free trial')
+        await view.pressButton('Start free trial')
 
         expect(
             screen.getByRole('button', {
@@ -136,8 +136,8 @@ describe('purchase', () => {
     })
 
     it('reports an unreachable store after 15 s', async () => {
-        const app = await openPaywall('successAfterTimeout')
-        await app.pressButton('Start free trial')
+        const view = await openPaywall('successAfterTimeout')
+        await view.pressButton('Start free trial')
 
         await advanceTime(15_000)
 
@@ -145,34 +145,34 @@ describe('purchase', () => {
     })
 
     it('grants premium on an answer after the timeout, with the Paywall closed', async () => {
-        const app = await openPaywall('successAfterTimeout')
-        await app.pressButton('Start free trial')
+        const view = await openPaywall('successAfterTimeout')
+        await view.pressButton('Start free trial')
         await advanceTime(15_000)
-        await app.pressButton('Close')
+        await view.pressButton('Close')
 
         await advanceTime(5000)
 
-        expect(app.getState().entitlement.active).toBe(true)
+        expect(view.getState().entitlement.active).toBe(true)
     })
 
     it('grants premium when a pending payment completes, with the Paywall closed', async () => {
-        const app = await openPaywall('pending')
-        await app.pressButton('Start free trial')
-        await app.pressButton('Close')
+        const view = await openPaywall('pending')
+        await view.pressButton('Start free trial')
+        await view.pressButton('Close')
 
-        await app.setControls({ subscription: 'active' })
+        await view.setControls({ subscription: 'active' })
 
-        expect(app.getState().entitlement.active).toBe(true)
+        expect(view.getState().entitlement.active).toBe(true)
     })
 
     it('leaves the Terms open when premium starts behind them', async () => {
-        const app = await openPaywall('pending')
-        await app.pressButton('Terms')
+        const view = await openPaywall('pending')
+        await view.pressButton('Terms')
 
-        await app.setControls({ subscription: 'active' })
+        await view.setControls({ subscription: 'active' })
         await advanceTime(200)
 
-        expect(app.getPathname()).toBe('/terms')
+        expect(view.getPathname()).toBe('/terms')
     })
 })
 
@@ -184,38 +184,38 @@ describe.each([
     ['Restore', 'unreachable', UNREACHABLE_MESSAGE],
 ])('"%s" when storeResponse is %s', (buttonName, storeResponse, message) => {
     it('shows the reason inline', async () => {
-        const app = await openPaywall(storeResponse)
+        const view = await openPaywall(storeResponse)
 
-        await app.pressButton(buttonName)
+        await view.pressButton(buttonName)
 
         expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen()
     })
 
     it('leaves the entitlement unchanged', async () => {
-        const app = await openPaywall(storeResponse)
-        const { entitlement } = app.getState()
+        const view = await openPaywall(storeResponse)
+        const { entitlement } = view.getState()
 
-        await app.pressButton(buttonName)
+        await view.pressButton(buttonName)
 
-        expect(app.getState().entitlement).toEqual(entitlement)
+        expect(view.getState().entitlement).toEqual(entitlement)
     })
 })
 
 describe('restore', () => {
     it('stores the subscription of the store account', async () => {
-        const app = await openPaywall('unreachable')
-        await app.setControls({ subscription: 'active' })
-        await app.setControls({ storeResponse: 'success' })
+        const view = await openPaywall('unreachable')
+        await view.setControls({ subscription: 'active' })
+        await view.setControls({ storeResponse: 'success' })
 
-        await app.pressButton('Restore')
+        await view.pressButton('Restore')
 
-        expect(app.getState().entitlement.active).toBe(true)
+        expect(view.getState().entitlement.active).toBe(true)
     })
 
     it('reports an account without a subscription', async () => {
-        const app = await openPaywall('success')
+        const view = await openPaywall('success')
 
-        await app.pressButton('Restore')
+        await view.pressButton('Restore')
 
         expect(
             screen.getByText(/no active subscription to restore/),

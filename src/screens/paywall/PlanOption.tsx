@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 16,
         paddingHorizontal: 14,
-        paddingVertical: 6,
+        paddingVertical: 8,
     },
     text: { flex: 1 },
 })

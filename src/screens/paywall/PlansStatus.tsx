@@ -44,7 +44,7 @@ export function PlansStatus({ isLoading }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     panel: {
-        minHeight: 196,
+        minHeight: 202,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 8,

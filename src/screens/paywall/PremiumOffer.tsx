@@ -15,7 +15,7 @@ import { PlansStatus } from './PlansStatus'
 import { useCheckout } from './useCheckout'
 import { usePlans } from './usePlans'
 
-/** The window height that fits the feature descriptions and all plans, if no banner is shown. */
+/** The window height that fits the feature descriptions and all plans. */
 const FULL_LAYOUT_MIN_HEIGHT = 780
 
 export function PremiumOffer(): ReactNode {
@@ -28,8 +28,7 @@ export function PremiumOffer(): ReactNode {
 
     const selectedPlan =
         plans.find(({ id }) => id === selectedPlanId) ?? plans.at(0)
-    const hasBanner = !hasMagnetometer || checkout.messageKey !== null
-    const isCompact = hasBanner || height / fontScale < FULL_LAYOUT_MIN_HEIGHT
+    const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT
 
     return (
         <Screen
@@ -66,9 +65,7 @@ export function PremiumOffer(): ReactNode {
                     text={t('premium.noMagnetometer')}
                 />
             )}
-            <View style={styles.features}>
-                <FeatureList isCompact={isCompact} />
-            </View>
+            <FeatureList isCompact={isCompact} />
             {selectedPlan ? (
                 <View
                     role="radiogroup"
@@ -97,6 +94,5 @@ export function PremiumOffer(): ReactNode {
 const styles = StyleSheet.create({
     content: { paddingBottom: 8 },
     heading: { gap: 4 },
-    features: { flexGrow: 1 },
     plans: { gap: 8 },
 })

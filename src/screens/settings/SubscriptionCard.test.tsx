@@ -1,4 +1,4 @@
-import { describe, expect, it, jest } from '@jest/globals'
+import { afterEach, describe, expect, it, jest } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import {
     createFreeEntitlement,
@@ -23,6 +23,11 @@ function openSettings(overrides: Partial<Entitlement> = {}) {
     })
 }
 
+// Discards the system time that a test has set.
+afterEach(() => {
+    jest.useRealTimers()
+})
+
 describe('SubscriptionCard', () => {
     it.each([
         ['Free plan', { active: false, plan: null }],
@@ -46,22 +51,22 @@ describe('SubscriptionCard', () => {
     })
 
     it('opens the management page of the store', async () => {
-        const app = await openSettings()
+        const view = await openSettings()
 
-        await app.user.press(screen.getByRole('link', { name: /Manage/ }))
+        await view.user.press(screen.getByRole('link', { name: /Manage/ }))
 
-        expect(app.services.system.openedUrls).toEqual([
+        expect(view.services.system.openedUrls).toEqual([
             'https://store.example/subscriptions',
         ])
     })
 
     it('reports a management page that cannot be opened', async () => {
-        const app = await openSettings()
-        jest.spyOn(app.services.system, 'openUrl').mockRejectedValue(
+        const view = await openSettings()
+        jest.spyOn(view.services.system, 'openUrl').mockRejectedValue(
             new Error('No handler for url'),
         )
 
-        await app.user.press(screen.getByRole('link', { name: /Manage/ }))
+        await view.user.press(screen.getByRole('link', { name: /Manage/ }))
 
         expect(
             await screen.findByText('Could not open the link. Try again.'),

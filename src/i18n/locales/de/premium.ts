@@ -83,8 +83,7 @@ export const premium: typeof english = {
         freeTitle: 'Gratisversion',
         freeDescription: 'Hol dir Feinsuche, Raumpläne und Berichte',
         lapsedTitle: 'Premium ist abgelaufen',
-        lapsedDescription:
-            'Deine Räume bleiben. Verlängere, um weitere anzulegen.',
+        lapsedDescription: 'Verlängere für neue Punkte und Berichte',
         trialUntil: 'Gratis bis {{date}}',
         activeUntil: 'Aktiv bis {{date}}',
         active: 'Aktiv',

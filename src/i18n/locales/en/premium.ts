@@ -82,7 +82,7 @@ export const premium = {
         freeTitle: 'Free plan',
         freeDescription: 'Get Pinpoint, room maps and reports',
         lapsedTitle: 'Premium has ended',
-        lapsedDescription: 'Your rooms are kept. Renew to add more.',
+        lapsedDescription: 'Renew to add points and export',
         trialUntil: 'Free trial until {{date}}',
         activeUntil: 'Active until {{date}}',
         active: 'Active',
