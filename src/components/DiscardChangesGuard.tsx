@@ -10,7 +10,7 @@ export interface DiscardChangesGuardHandle {
 
 interface Props {
     readonly hasChanges: boolean
-    readonly ref: Ref<DiscardChangesGuardHandle>
+    readonly ref?: Ref<DiscardChangesGuardHandle>
 }
 
 /** Asks for confirmation before a button, a gesture or Android's back removes a screen that `hasChanges`. */

@@ -1,0 +1,216 @@
+import { describe, expect, it } from '@jest/globals'
+import { screen } from '@testing-library/react-native'
+import {
+    getSavedSpots,
+    openCameraSpots,
+    saveSpotsToNorthWall,
+    tapViewfinder,
+} from '../../test/cameraSpots'
+import { advanceTime } from '../../test/renderApp'
+
+describe('capturing', () => {
+    it('freezes the frame at the first tap', async () => {
+        await openCameraSpots()
+
+        await tapViewfinder(0.5, 0.5)
+
+        expect(screen.getByTestId('frozen-frame')).toBeOnTheScreen()
+    })
+
+    it('crops the photo to the preview and limits it to 1600 px', async () => {
+        const app = await openCameraSpots()
+
+        await tapViewfinder(0.5, 0.5)
+
+        expect(app.services.images.requests).toMatchObject([
+            {
+                crop: { originX: 100, originY: 0, width: 400, height: 800 },
+                maxSizePx: 1600,
+            },
+        ])
+    })
+
+    it('removes the last spot on Undo', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.2, 0.5)
+        await tapViewfinder(0.8, 0.5)
+
+        await app.pressButton('Undo')
+
+        expect(screen.getByTestId('heat-spot')).toHaveStyle({ left: '20%' })
+    })
+
+    it('returns to the preview on Retake', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+
+        await app.pressButton('Retake')
+
+        expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
+    })
+
+    it('deletes the temporary photos on Retake', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+
+        await app.pressButton('Retake')
+
+        expect(await app.services.files.listFileNames('temporary')).toEqual([])
+    })
+
+    it.each([
+        ['captureFails', /Could not take the photo/],
+        ['landscape', /Hold the phone upright/],
+    ])(
+        'explains the camera response %s',
+        async (cameraResponse, expectedText) => {
+            await openCameraSpots({ controls: { cameraResponse } })
+
+            await tapViewfinder(0.5, 0.5)
+
+            expect(screen.getByText(expectedText)).toBeOnTheScreen()
+        },
+    )
+
+    it('times out a capture after 8 s', async () => {
+        await openCameraSpots({ controls: { cameraResponse: 'captureHangs' } })
+        await tapViewfinder(0.5, 0.5)
+
+        await advanceTime(8000)
+
+        expect(screen.getByText(/Could not take the photo/)).toBeOnTheScreen()
+    })
+
+    it('keeps the start error although the camera then reports ready', async () => {
+        await openCameraSpots({ controls: { cameraResponse: 'startFails' } })
+
+        expect(screen.getByText('The camera did not start')).toBeOnTheScreen()
+    })
+
+    it('adds no spot without a reading', async () => {
+        const app = await openCameraSpots()
+        await app.setControls({ sensorScenario: 'stalled' })
+        await advanceTime(3000)
+
+        await tapViewfinder(0.5, 0.5)
+
+        expect(screen.queryByTestId('heat-spot')).not.toBeOnTheScreen()
+    })
+
+    it('asks before leaving with unsaved spots', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+
+        await app.pressButton('Back')
+
+        expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
+    })
+})
+
+describe('permission', () => {
+    it('shows the preview after the user grants it', async () => {
+        const app = await openCameraSpots({
+            controls: { cameraPermission: 'undetermined' },
+        })
+
+        await app.pressButton('Continue')
+
+        expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
+    })
+
+    it('shows the preview on return from the system settings', async () => {
+        const app = await openCameraSpots({
+            controls: { cameraPermission: 'denied' },
+        })
+        await app.setControls({
+            appState: 'background',
+            cameraPermission: 'granted',
+        })
+
+        await app.setControls({ appState: 'active' })
+
+        expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen()
+    })
+})
+
+describe('saving', () => {
+    it('stores one snapshot for several spots', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.2, 0.5)
+        await tapViewfinder(0.8, 0.5)
+
+        await saveSpotsToNorthWall(app)
+
+        const [snapshotUri] =
+            await app.services.files.listFileNames('snapshots')
+        expect(await getSavedSpots(app)).toMatchObject([
+            { snapshotUri },
+            { snapshotUri },
+        ])
+    })
+
+    it('stores the held peak after the phone has left the source', async () => {
+        const app = await openCameraSpots()
+        await app.setControls({ sensorScenario: 'rest' })
+        await advanceTime(1500)
+        await tapViewfinder(0.5, 0.5)
+
+        await saveSpotsToNorthWall(app)
+
+        const [spot] = await getSavedSpots(app)
+        expect(spot.strength).toBeGreaterThan(60)
+    })
+
+    it('requires a wall', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+
+        await app.pressButton('Save spot to room')
+
+        expect(
+            screen.getByText('Choose the wall that the photo shows.'),
+        ).toBeOnTheScreen()
+    })
+
+    it('shows an error after a failed write', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+        await app.setControls({ databaseWrite: 'fails' })
+
+        await saveSpotsToNorthWall(app)
+
+        expect(screen.getByText(/^Could not save/)).toBeOnTheScreen()
+    })
+
+    it('saves the same spots on a second attempt', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+        await app.setControls({ databaseWrite: 'fails' })
+        await saveSpotsToNorthWall(app)
+        await app.setControls({ databaseWrite: 'ok' })
+
+        await app.pressButton('Save spot to room')
+
+        expect(await getSavedSpots(app)).toHaveLength(1)
+    })
+
+    it('opens the Paywall if the subscription has lapsed meanwhile', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+        await app.setControls({ subscription: 'lapsed' })
+
+        await saveSpotsToNorthWall(app)
+
+        expect(app.getPathname()).toBe('/paywall')
+    })
+
+    it('keeps the spots during a visit to the Room Editor', async () => {
+        const app = await openCameraSpots({ rooms: [] })
+        await tapViewfinder(0.5, 0.5)
+        await app.pressButton('New room')
+
+        await app.pressButton('Close')
+
+        expect(screen.getByTestId('heat-spot')).toBeOnTheScreen()
+    })
+})

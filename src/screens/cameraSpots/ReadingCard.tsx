@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { CompactGauge } from '../../components/CompactGauge'
+import { IconAction } from '../../components/IconAction'
+import { Panel } from '../../components/Panel'
+import { SecondaryText } from '../../components/SecondaryText'
+import type { Scanner } from '../../hooks/useScanner'
+import { TABULAR_FIGURES } from '../../theme/typography'
+
+interface Props {
+    readonly scanner: Scanner
+}
+
+/** The live gauge, and the reading that the next tap takes. */
+export function ReadingCard({
+    scanner: { readout, level, clearPeak },
+}: Props): ReactNode {
+    const { t } = useTranslation()
+    const source =
+        readout && readout.tapReading !== readout.live ? 'peak' : 'live'
+
+    return (
+        <Panel style={styles.card}>
+            <CompactGauge
+                level={level}
+                strength={readout?.live.strength ?? null}
+            />
+            <View style={styles.text}>
+                <Text
+                    variant="titleMedium"
+                    maxFontSizeMultiplier={1.3}
+                    style={TABULAR_FIGURES}
+                >
+                    {readout
+                        ? t(`camera.reading.${source}`, {
+                              strength: readout.tapReading.strength,
+                          })
+                        : t('scan.noReading')}
+                </Text>
+                {readout && (
+                    <SecondaryText
+                        variant="bodySmall"
+                        maxFontSizeMultiplier={1.3}
+                    >
+                        {t(`camera.reading.${source}Hint`)}
+                    </SecondaryText>
+                )}
+            </View>
+            {readout && source === 'peak' && (
+                <IconAction
+                    icon="close"
+                    label={t('scan.dismissPeak', {
+                        strength: readout.tapReading.strength,
+                    })}
+                    onPress={clearPeak}
+                />
+            )}
+        </Panel>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: {
+        minHeight: 72,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingVertical: 8,
+        paddingLeft: 12,
+        paddingRight: 4,
+        opacity: 0.94,
+    },
+    text: { flex: 1, paddingLeft: 12 },
+})

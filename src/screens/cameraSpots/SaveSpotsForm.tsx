@@ -1,0 +1,143 @@
+import { useRouter } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { ActionButton } from '../../components/ActionButton'
+import { ChoiceChips } from '../../components/ChoiceChips'
+import { RoomPicker } from '../../components/RoomPicker'
+import { usePremiumGate } from '../../context/PremiumProvider'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import { createWallLocation } from '../../domain/geometry/pointLocation'
+import { computeWalls, type Wall } from '../../domain/geometry/walls'
+import type { NewCameraSpot, RoomSummary } from '../../domain/room'
+import { useExclusiveAction } from '../../hooks/useExclusiveAction'
+import { useFormatters } from '../../hooks/useFormatters'
+import { useStorageErrorMessage } from '../../hooks/useStorageErrorMessage'
+import { useAppDispatch } from '../../store/hooks'
+import { useSaveCameraSpotsMutation } from '../../store/roomsApi'
+import { updateSettings } from '../../store/settingsSlice'
+import type { DraftSpot, SpotDraft } from './useSpotDraft'
+
+/** The photo spans `wall`, so `screenX` is the fraction of its length from the left corner. */
+function locateSpot(spot: DraftSpot, wall: Wall): NewCameraSpot {
+    return {
+        ...spot,
+        ...createWallLocation(wall, spot.screenX * wall.lengthCm),
+        heightCm: null,
+        note: '',
+        positionSource: 'camera',
+    }
+}
+
+interface Props {
+    readonly draft: SpotDraft
+    readonly rooms: RoomSummary[]
+    readonly selectedRoom: RoomSummary
+}
+
+export function SaveSpotsForm({
+    draft,
+    rooms,
+    selectedRoom: { room, corners },
+}: Props): ReactNode {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const dispatch = useAppDispatch()
+    const showSnackbar = useSnackbar()
+    const getErrorMessage = useStorageErrorMessage()
+    const { formatWallLabel } = useFormatters()
+    const { isPremium, runPremiumAction } = usePremiumGate()
+    const { isRunning, runExclusively } = useExclusiveAction()
+    const [saveCameraSpots] = useSaveCameraSpotsMutation()
+    const [wallStartCornerId, setWallStartCornerId] = useState<string>()
+    const walls = computeWalls(corners)
+
+    async function saveSpots(photoUri: string, wall: Wall): Promise<void> {
+        const spots = draft.spots.map((spot) => locateSpot(spot, wall))
+        const { error } = await saveCameraSpots({
+            roomId: room.id,
+            photoUri,
+            spots,
+        })
+        if (error) {
+            draft.setErrorMessage(
+                t('camera.errors.saveFailed', {
+                    cause: getErrorMessage(error),
+                }),
+            )
+            return
+        }
+        dispatch(updateSettings({ lastRoomId: room.id }))
+        draft.resetDraft()
+        setWallStartCornerId(undefined)
+        showSnackbar(
+            t('camera.saved', { count: spots.length, roomName: room.name }),
+            {
+                label: t('savePoint.showMap'),
+                onPress: () => {
+                    router.navigate(`/room/${room.id}`)
+                },
+            },
+        )
+    }
+
+    function submitSpots(): void {
+        const { snapshot, spots } = draft
+        const wall = walls.find(({ start }) => start.id === wallStartCornerId)
+        if (!snapshot || spots.length === 0) {
+            draft.setErrorMessage(t('camera.errors.noSpots'))
+        } else if (!wall) {
+            draft.setErrorMessage(t('camera.errors.noWall'))
+        } else {
+            runPremiumAction(() => {
+                runExclusively(() => saveSpots(snapshot.uri, wall))
+            })
+        }
+    }
+
+    return (
+        <View style={styles.form}>
+            <View style={styles.roomRow}>
+                <RoomPicker rooms={rooms} style={styles.roomPicker} />
+                {draft.snapshot && (
+                    <ActionButton
+                        variant="text"
+                        icon="camera-retake-outline"
+                        label={t('camera.retake')}
+                        isDisabled={isRunning}
+                        onPress={draft.resetDraft}
+                    />
+                )}
+            </View>
+            <ChoiceChips
+                label={t('camera.wall')}
+                options={walls.map((wall) => ({
+                    value: wall.start.id,
+                    label: formatWallLabel(wall.label),
+                    icon:
+                        wall.start.id === wallStartCornerId
+                            ? 'check'
+                            : undefined,
+                }))}
+                value={wallStartCornerId}
+                onChange={(cornerId) => {
+                    setWallStartCornerId(cornerId)
+                    draft.setErrorMessage(null)
+                }}
+            />
+            <ActionButton
+                icon="map-marker-plus-outline"
+                label={t('camera.save')}
+                isLocked={!isPremium}
+                isBusy={isRunning}
+                onPress={submitSpots}
+            />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    form: { gap: 4, marginTop: -8 },
+    roomRow: { flexDirection: 'row', alignItems: 'center' },
+    roomPicker: { flex: 1 },
+})

@@ -1,0 +1,58 @@
+import { useEffect, useState } from 'react'
+import type { Spot } from '../../components/HeatSpot'
+import { useServices } from '../../context/ServicesContext'
+import type { CapturedReading } from '../../domain/room'
+import type { ImageFile } from '../../services/images'
+
+export type DraftSpot = Spot & CapturedReading & { id: string }
+
+/** The frozen frame and its spots, before they are saved. */
+export interface SpotDraft {
+    /** Null while the preview is live. */
+    snapshot: ImageFile | null
+    spots: DraftSpot[]
+    /** The message for the last action, if that failed. */
+    errorMessage: string | null
+    setSnapshot: (snapshot: ImageFile) => void
+    setErrorMessage: (message: string | null) => void
+    addSpot: (spot: Omit<DraftSpot, 'id'>) => void
+    removeLastSpot: () => void
+    resetDraft: () => void
+}
+
+export function useSpotDraft(): SpotDraft {
+    const { files, system } = useServices()
+    const [snapshot, setSnapshot] = useState<ImageFile | null>(null)
+    const [spots, setSpots] = useState<DraftSpot[]>([])
+    const [errorMessage, setErrorMessage] = useState<string | null>(null)
+
+    useEffect(
+        () => () => {
+            if (snapshot) {
+                // The next start deletes a temporary file that remains.
+                files.deleteFile(snapshot.uri).catch(() => undefined)
+            }
+        },
+        [files, snapshot],
+    )
+
+    return {
+        snapshot,
+        spots,
+        errorMessage,
+        setSnapshot,
+        setErrorMessage,
+        addSpot: (spot) => {
+            setSpots([...spots, { ...spot, id: system.createId() }])
+            setErrorMessage(null)
+        },
+        removeLastSpot: () => {
+            setSpots(spots.slice(0, -1))
+        },
+        resetDraft: () => {
+            setSnapshot(null)
+            setSpots([])
+            setErrorMessage(null)
+        },
+    }
+}
