@@ -106,6 +106,9 @@ async function mountApp(
             await user.press(await screen.findByRole('button', { name }))
             await advanceTime(TIME_STEP_MS)
         },
+        pressBackButton: async () => {
+            await act(services.system.pressBackButton)
+        },
         openTab: async (name: string) => {
             // Paper's bar ignores presses until it has been measured.
             await setLayoutSize(

@@ -4,7 +4,7 @@ import { AppDialog } from '../../components/AppDialog'
 import { TextField } from '../../components/TextField'
 import { usePremiumGate } from '../../context/PremiumProvider'
 import { MAX_ROOM_NAME_LENGTH, type Room } from '../../domain/room'
-import { roomNameSchema } from '../../domain/roomSchema'
+import { validateRoomName } from '../../domain/roomName'
 import { useStorageErrorMessage } from '../../hooks/useStorageErrorMessage'
 import { useRenameRoomMutation } from '../../store/roomsApi'
 import { useAppTheme } from '../../theme/theme'
@@ -22,7 +22,7 @@ export function RenameRoomDialog({ room, onClose }: Props): ReactNode {
     const [renameRoom, { isLoading, error }] = useRenameRoomMutation()
     const [name, setName] = useState(room.name)
     const [isSubmitted, setIsSubmitted] = useState(false)
-    const isNameValid = roomNameSchema.safeParse(name).success
+    const nameError = validateRoomName(name)
 
     async function saveName(): Promise<void> {
         const result = await renameRoom({ roomId: room.id, name })
@@ -33,7 +33,7 @@ export function RenameRoomDialog({ room, onClose }: Props): ReactNode {
 
     function submitName(): void {
         setIsSubmitted(true)
-        if (isNameValid) {
+        if (nameError === null) {
             runPremiumAction(() => void saveName())
         }
     }
@@ -52,13 +52,15 @@ export function RenameRoomDialog({ room, onClose }: Props): ReactNode {
             <TextField
                 autoFocus
                 selectTextOnFocus
-                label={t('rooms.name.label')}
+                label={t('editor.name')}
                 value={name}
                 onChangeText={setName}
                 onSubmitEditing={submitName}
                 error={
-                    isSubmitted && !isNameValid
-                        ? t('rooms.name.invalid', { max: MAX_ROOM_NAME_LENGTH })
+                    isSubmitted && nameError !== null
+                        ? t(`editor.nameErrors.${nameError}`, {
+                              maxNameLength: MAX_ROOM_NAME_LENGTH,
+                          })
                         : undefined
                 }
                 backgroundColor={colors.surfaceContainerHigh}

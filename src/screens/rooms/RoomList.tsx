@@ -17,7 +17,7 @@ interface Props {
 export function RoomList({ summaries }: Props): ReactNode {
     const { t } = useTranslation()
     const router = useRouter()
-    const { isPremium } = usePremiumGate()
+    const { isPremium, runPremiumAction } = usePremiumGate()
     const [dialog, setDialog] = useState<{
         action: RoomAction
         room: Room
@@ -26,6 +26,10 @@ export function RoomList({ summaries }: Props): ReactNode {
     function handleAction(action: RoomAction, room: Room): void {
         if (action === 'open') {
             router.navigate(`/room/${room.id}`)
+        } else if (action === 'rename') {
+            runPremiumAction(() => {
+                setDialog({ action, room })
+            })
         } else {
             setDialog({ action, room })
         }

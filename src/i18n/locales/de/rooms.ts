@@ -28,10 +28,6 @@ export const rooms: typeof english = {
             'Ohne Premium kannst du deine Räume weiter ansehen und löschen.',
         action: 'Verlängern',
     },
-    name: {
-        label: 'Name',
-        invalid: 'Gib einen Namen mit 1 bis {{max}} Zeichen ein',
-    },
     rename: { action: 'Umbenennen', title: 'Raum umbenennen' },
     delete: {
         title: '„{{name}}“ löschen?',

@@ -26,7 +26,6 @@ export const rooms = {
             'Without Premium you can still view and delete your rooms.',
         action: 'Renew',
     },
-    name: { label: 'Name', invalid: 'Enter a name of 1 to {{max}} characters' },
     rename: { action: 'Rename', title: 'Rename room' },
     delete: {
         title: 'Delete “{{name}}”?',
