@@ -124,11 +124,15 @@ export default defineConfig(
         rules: {
             // fireEvent returns a promise in React Native Testing Library 14.
             'testing-library/no-await-sync-events': 'off',
+            // renderApp returns the app's services and store, not a view.
+            'testing-library/render-result-naming-convention': 'off',
         },
     },
     {
-        files: ['**/*.{js,mjs}'],
-        languageOptions: { globals: globals.node },
+        // These specs produce images to look at.
+        files: ['e2e/screenshots/**'],
+        rules: { 'sonarjs/assertions-in-tests': 'off' },
     },
+    { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
     prettier,
 )

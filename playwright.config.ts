@@ -28,7 +28,6 @@ export default defineConfig({
         {
             name: 'english',
             testDir: 'e2e/screenshots',
-            use: { deviceScaleFactor: 2 },
         },
         {
             name: 'german',

@@ -12,7 +12,7 @@ function drawGauge(scale: number): string {
     return `
         <g transform="translate(512 512) scale(${scale}) translate(0 44)" fill="none" stroke="#FFFFFF" stroke-width="92" stroke-linecap="round">
             <path d="M-240 202A314 314 0 1 1 240 202" opacity="0.32"/>
-            <path d="M-240 202A314 314 0 1 1 257 -180"/>
+            <path d="M-240 202A314 314 0 0 1 0 -314A314 314 0 0 1 257 -180"/>
             <circle r="170" fill="#FFFFFF" stroke="none" opacity="0.22"/>
             <circle r="92" fill="#FFFFFF" stroke="none"/>
         </g>`

@@ -5,7 +5,10 @@ const LARGE_TEXT_SCALE = 1.5
 
 async function saveScreenshot(page: Page, variant: string, name: string) {
     await page.waitForTimeout(TRANSITION_MS)
-    await page.screenshot({ path: `build/screenshots/${variant}/${name}.png` })
+    await page.screenshot({
+        path: `build/screenshots/${variant}/${name}.png`,
+        animations: 'disabled',
+    })
 }
 
 /**

@@ -30,6 +30,8 @@ export function ScreenHeader({
                         role="heading"
                         variant="titleLarge"
                         numberOfLines={1}
+                        adjustsFontSizeToFit
+                        minimumFontScale={0.75}
                         maxFontSizeMultiplier={1.3}
                     >
                         {title}
