@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
+import { expect } from '@playwright/test'
 import { generateRooms } from '../dev/demo/generateRooms'
-import { expect, test } from './support/test'
+import { test } from './support/test'
 
 test.beforeEach(async ({ launchApp }) => {
     await launchApp({
@@ -45,20 +46,28 @@ test('creates and shows the report without a network request', async ({
     page,
     pressButton,
 }) => {
-    async function showReport() {
-        await pressButton('Export PDF')
-        await page.locator('canvas').first().waitFor()
-        await page
-            .getByText('Creating the report…')
-            .waitFor({ state: 'hidden' })
-    }
-    // The first visit loads the preview's own code-split bundles.
-    await showReport()
-    await pressButton('Back')
+    await page.getByRole('button', { name: 'Export PDF' }).waitFor()
     const requestUrls: string[] = []
     page.on('request', (request) => requestUrls.push(request.url()))
 
-    await showReport()
+    await pressButton('Export PDF')
+    await page.locator('canvas').first().waitFor()
+    await page.getByText('Creating the report…').waitFor({ state: 'hidden' })
 
     expect(requestUrls.filter((url) => !url.startsWith('blob:'))).toEqual([])
+})
+
+test('redraws a zoomed page at a higher resolution', async ({
+    page,
+    context,
+    pressButton,
+}) => {
+    const canvas = page.locator('canvas').first()
+    await pressButton('Export PDF')
+    await canvas.waitFor()
+
+    const session = await context.newCDPSession(page)
+    await session.send('Emulation.setPageScaleFactor', { pageScaleFactor: 3 })
+
+    await expect(canvas).toHaveAttribute('width', '1170')
 })

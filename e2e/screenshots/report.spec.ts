@@ -1,35 +1,42 @@
+import { expect } from '@playwright/test'
 import { createDemoRooms } from '../../dev/demo/demoRooms'
-import { expect, test } from '../support/test'
+import { test } from '../support/test'
 
-function createLaunchOptions(controls: Record<string, string> = {}) {
-    return {
-        url: '/room/living-room/report',
-        rooms: createDemoRooms(),
-        controls: { subscription: 'active', ...controls },
-    }
-}
-
-test('report-pages', async ({ page, t, launchApp, captureScreen }) => {
-    await launchApp(createLaunchOptions())
-    await expect(page.locator('canvas').first()).toBeVisible()
-    await expect(page.getByText(t('report.preview.creating'))).toBeHidden()
-    await captureScreen('report-pages')
-})
-
-for (const [name, controls, textKey] of [
-    ['report-creating', { printerResponse: 'hangs' }, 'creating'],
-    ['report-failed', { printerResponse: 'fails' }, 'failedTitle'],
+const STATES = [
     [
         'report-viewer-unavailable',
         { pdfViewerResponse: 'fails' },
         'unavailableTitle',
     ],
-] as const) {
-    test(name, async ({ page, t, launchApp, captureScreen }) => {
-        await launchApp(createLaunchOptions(controls))
+    ['report-creating', { printerResponse: 'hangs' }, 'creating'],
+    ['report-failed', { printerResponse: 'fails' }, 'failedTitle'],
+] as const
+
+test('Report Preview', async ({
+    page,
+    t,
+    launchApp,
+    setControls,
+    pressButton,
+    captureScreen,
+}) => {
+    await launchApp({
+        url: '/room/living-room',
+        rooms: createDemoRooms(),
+        controls: { subscription: 'active' },
+    })
+    await pressButton(t('map.exportPdf'))
+    await expect(page.locator('canvas').first()).toBeVisible()
+    await expect(page.getByText(t('report.preview.creating'))).toBeHidden()
+    await captureScreen('report-pages')
+
+    for (const [name, controls, textKey] of STATES) {
+        await pressButton(t('common.back'))
+        await setControls(controls)
+        await pressButton(t('map.exportPdf'))
         await expect(
             page.getByText(t(`report.preview.${textKey}`)),
         ).toBeVisible()
         await captureScreen(name)
-    })
-}
+    }
+})

@@ -4,12 +4,14 @@ import {
     useEffectEvent,
     useRef,
     useState,
+    useSyncExternalStore,
     type CSSProperties,
     type ReactNode,
 } from 'react'
+import type { Unsubscribe } from '../subscription'
 
-/** Canvas pixels per PDF point. Small print stays sharp when zoomed, at 18 MB per A4 canvas. */
-const RENDER_SCALE = 3
+/** Limits an A4 canvas to 18 MB. */
+const MAX_CANVAS_WIDTH_PX = 1800
 
 interface Props {
     readonly page: PDFPageProxy
@@ -17,9 +19,27 @@ interface Props {
     readonly onError: () => void
 }
 
+function subscribeToZoom(listener: () => void): Unsubscribe {
+    visualViewport?.addEventListener('resize', listener)
+    return () => visualViewport?.removeEventListener('resize', listener)
+}
+
+/** Returns the viewport's width in device pixels. The zoom is rounded, so that a pinch causes few redraws. */
+function getCanvasWidthPx(): number {
+    const zoom = Math.ceil(visualViewport?.scale ?? 1)
+    const widthPx =
+        document.documentElement.clientWidth * devicePixelRatio * zoom
+    return Math.min(widthPx, MAX_CANVAS_WIDTH_PX)
+}
+
 function PageCanvas({ page, onLoad, onError }: Props): ReactNode {
+    const canvasWidthPx = useSyncExternalStore(
+        subscribeToZoom,
+        getCanvasWidthPx,
+    )
+    const scale = canvasWidthPx / page.getViewport({ scale: 1 }).width
     const canvasRef = useRef<HTMLCanvasElement>(null)
-    const { width, height } = page.getViewport({ scale: RENDER_SCALE })
+    const { width, height } = page.getViewport({ scale })
     const handleLoad = useEffectEvent(onLoad)
     const handleError = useEffectEvent(onError)
 
@@ -27,7 +47,7 @@ function PageCanvas({ page, onLoad, onError }: Props): ReactNode {
         let isCancelled = false
         const task = page.render({
             canvas: canvasRef.current,
-            viewport: page.getViewport({ scale: RENDER_SCALE }),
+            viewport: page.getViewport({ scale }),
         })
         task.promise.then(
             () => {
@@ -40,15 +60,22 @@ function PageCanvas({ page, onLoad, onError }: Props): ReactNode {
         return () => {
             isCancelled = true
             task.cancel()
-            page.cleanup()
         }
-    }, [page])
+    }, [page, scale])
+
+    // Releases the page's decoded images.
+    useEffect(
+        () => () => {
+            page.cleanup()
+        },
+        [page],
+    )
 
     return (
         <canvas
             ref={canvasRef}
-            width={Math.floor(width)}
-            height={Math.floor(height)}
+            width={Math.round(width)}
+            height={Math.round(height)}
             style={styles.canvas}
         />
     )
