@@ -37,6 +37,20 @@ export interface Pass {
     screwTimeMs: number
 }
 
+/** Returns a screw at `xCm` with a random offset from the path, depth and polarity. */
+export function drawScrew(
+    random: Random,
+    xCm: number,
+    amplitudeUt: number,
+): FieldSource {
+    return createScrew({
+        xCm,
+        yCm: random.drawUniform(-3, 3),
+        depthCm: random.drawUniform(0.8, 1.5),
+        amplitudeUt: Math.sign(random.drawUniform(-1, 1)) * amplitudeUt,
+    })
+}
+
 function drawCable(random: Random, mains: MainsOptions): FieldSource {
     return createCable({
         amplitudeUt: mains.amplitudeUt,
@@ -61,12 +75,7 @@ export function simulatePass(options: PassOptions): Pass {
         REST_DURATION_MS + SCREW_MARGIN_MS,
         PASS_DURATION_MS - SCREW_MARGIN_MS,
     )
-    const screw = createScrew({
-        xCm: path(screwTimeMs).xCm,
-        yCm: random.drawUniform(-3, 3),
-        depthCm: random.drawUniform(0.8, 1.5),
-        amplitudeUt: Math.sign(random.drawUniform(-1, 1)) * screwAmplitudeUt,
-    })
+    const screw = drawScrew(random, path(screwTimeMs).xCm, screwAmplitudeUt)
     const sources = cable ? [screw, drawCable(random, cable)] : [screw]
     const simulator = createWallSimulator({ seed, phone, path, sources })
     return {

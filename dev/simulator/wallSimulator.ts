@@ -1,5 +1,5 @@
-import type { Sample } from '../../src/domain/signal/sample'
-import { addVectors, computeMagnitude } from '../../src/domain/signal/vector'
+import { createSample, type Sample } from '../../src/domain/signal/sample'
+import { addVectors } from '../../src/domain/signal/vector'
 import { createBackground } from './background'
 import { createHand } from './hand'
 import type { Path } from './paths'
@@ -50,9 +50,10 @@ export function createWallSimulator({
         const phoneField = isHandHeld
             ? rotateField(wallField, timeMs)
             : wallField
-        const output = measureField(addVectors(phoneField, sensorOffset))
-        const { x, y, z } = output
-        return { t: timeMs, x, y, z, mag: computeMagnitude(output) }
+        return createSample(
+            timeMs,
+            measureField(addVectors(phoneField, sensorOffset)),
+        )
     }
 
     return {

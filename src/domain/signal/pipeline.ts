@@ -54,7 +54,7 @@ function createSegment(
     const collectBins = createBinner(startMs)
     const detectDrift = createDriftDetector()
     const detectWire = createWireDetector(startMs, baseline.noiseStd)
-    const peakDetector = createPeakDetector(startMs)
+    const detectPeaks = createPeakDetector(startMs)
     const pendingPeaks: Peak[] = []
     let smoothedUt: number | undefined
     let latestMs = startMs
@@ -103,8 +103,7 @@ function createSegment(
             latestMs = sample.t
             const isDisturbed = sample.t < disturbanceEndMs
             const wireState = detectWire({ ...sample, isDisturbed })
-            const peak = isDisturbed ? null : peakDetector.addSample(sample)
-            if (peak) pendingPeaks.push(peak)
+            if (!isDisturbed) pendingPeaks.push(...detectPeaks(sample))
             return collectBins(sample).map((bin) =>
                 createReading(bin, wireState),
             )

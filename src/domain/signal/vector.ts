@@ -34,3 +34,7 @@ export function interpolateVectors(
 ): Vector3 {
     return addVectors(start, scaleVector(subtractVectors(end, start), fraction))
 }
+
+export function computeDistance(a: Vector3, b: Vector3): number {
+    return computeMagnitude(subtractVectors(a, b))
+}

@@ -1,15 +1,17 @@
-import { least, median, pairs } from 'd3-array'
+import { greatest, median, pairs } from 'd3-array'
 import type { Bin } from '../binning'
 import { computeMean } from '../statistics'
-import { computeMagnitude, subtractVectors, type Vector3 } from '../vector'
+import {
+    computeDistance,
+    computeMagnitude,
+    subtractVectors,
+    type Vector3,
+} from '../vector'
 
 /** At rest, the field's spread is at most this multiple of the noise, plus the hand's rocking. */
 const REST_NOISE_FACTOR = 1.3
 const REST_ROCKING_UT = 0.25
-
-export function computeDistanceUt(a: Vector3, b: Vector3): number {
-    return computeMagnitude(subtractVectors(a, b))
-}
+const PEAK_TOLERANCE_MS = 60
 
 /** Returns the median of each axis, which a passing screw barely shifts. */
 export function computeMedianField(bins: readonly Bin[]): Vector3 {
@@ -22,24 +24,26 @@ export function computeMedianField(bins: readonly Bin[]): Vector3 {
     }
 }
 
-/** Returns the median field of the three bins nearest to `timestampMs`. */
-export function computeFieldAt(
+/** Returns the largest difference from `background` among the bins near `timestampMs`. */
+export function findPeakChange(
     bins: readonly Bin[],
     timestampMs: number,
-): Vector3 {
-    const index =
-        least(bins.keys(), (binIndex) =>
-            Math.abs(bins[binIndex].timestampMs - timestampMs),
-        ) ?? 0
-    return computeMedianField(bins.slice(Math.max(index - 1, 0), index + 2))
+    background: Vector3,
+): Vector3 | undefined {
+    const changes = bins
+        .filter(
+            (bin) =>
+                Math.abs(bin.timestampMs - timestampMs) <= PEAK_TOLERANCE_MS,
+        )
+        .map(({ field }) => subtractVectors(field, background))
+    return greatest(changes, computeMagnitude)
 }
 
 /** Returns the mean error of one bin, estimated from the differences between consecutive bins. */
 export function estimateNoiseUt(bins: readonly Bin[]): number {
     return (
-        computeMean(
-            pairs(bins, (a, b) => computeDistanceUt(a.field, b.field)),
-        ) / Math.SQRT2
+        computeMean(pairs(bins, (a, b) => computeDistance(a.field, b.field))) /
+        Math.SQRT2
     )
 }
 
@@ -47,7 +51,7 @@ export function isFieldAtRest(bins: readonly Bin[]): boolean {
     const center = computeMedianField(bins)
     const spreadUt = Math.sqrt(
         computeMean(
-            bins.map(({ field }) => computeDistanceUt(field, center) ** 2),
+            bins.map(({ field }) => computeDistance(field, center) ** 2),
         ),
     )
     return (

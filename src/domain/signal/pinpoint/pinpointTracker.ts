@@ -1,31 +1,25 @@
 import type { CapturedReading } from '../../room'
 import type { Sensitivity } from '../../settings'
-import { BIN_DURATION_MS } from '../binning'
 import type { Reading } from '../pipeline'
 import { clampStrength, MAX_STRENGTH, METAL_RANGE_UT } from '../strength'
-import { interpolateVectors, type Vector3 } from '../vector'
-import { type Centering, computeLevel, createCentering } from './centering'
-import { createFieldFilter, type FieldFilter, type Zero } from './fieldFilter'
+import { computeMagnitude, subtractVectors, type Vector3 } from '../vector'
+import { createBackgroundFollower } from './backgroundFollower'
 import {
-    computeDistanceUt,
-    computeFieldAt,
-    computeMedianField,
-} from './fieldWindow'
+    type CenteringState,
+    type Centering,
+    computeLevel,
+    createCentering,
+    RISING_RATIO,
+} from './centering'
+import { createFieldFilter, type FieldFilter, type Zero } from './fieldFilter'
+import { computeMedianField, findPeakChange } from './fieldWindow'
 
 /** Keeps a faint screw silent until it is passed, because the peak detector skips each vibration. */
 const SEARCH_FULL_SCALE_UT = 25
-/** 0.8 µT/s follows the building's field during a sweep, but not the slope of a screw. */
-const BACKGROUND_STEP_UT = (0.8 * BIN_DURATION_MS) / 1000
-/** The background is held while the field is further from it than this. */
-const MAX_FOLLOWED_UT = 1
-/** A peak is left behind once the background has moved by this fraction of it. */
-const MAX_DRIFT_RATIO = 0.6
-/** A change above this multiple of the peak is another source, or the phone leaving the wall. */
-const MAX_CHANGE_RATIO = 3
 const MAX_GAP_MS = 1000
 const MIN_SAVED_STRENGTH = 5
 
-export type PinpointPhase = 'zeroing' | 'searching' | Centering['phase']
+export type PinpointPhase = 'zeroing' | 'searching' | CenteringState['phase']
 
 interface PassedPeak {
     timestampMs: number
@@ -47,13 +41,6 @@ export interface PinpointState {
 
 export type PinpointTracker = (reading: Reading) => PinpointState
 
-/** The peak that the user is returning to. */
-interface Target {
-    background: Vector3
-    peakUt: number
-    rateChange: (changeUt: number) => Centering
-}
-
 export const ZEROING_STATE: PinpointState = {
     phase: 'zeroing',
     level: 0,
@@ -62,86 +49,60 @@ export const ZEROING_STATE: PinpointState = {
     hasNewPeak: false,
 }
 
-function isTargetLost(
-    target: Target,
-    field: Vector3,
-    background: Vector3,
-): boolean {
-    return (
-        computeDistanceUt(background, target.background) >
-            MAX_DRIFT_RATIO * target.peakUt ||
-        computeDistanceUt(field, target.background) >
-            MAX_CHANGE_RATIO * target.peakUt
-    )
-}
-
 /** Returns the tracker that runs after zeroing. `field` is the output of `filter` for `reading`. */
 function createSearch(
     filter: FieldFilter,
     zero: Zero,
 ): (reading: Reading, field: Vector3) => PinpointState {
-    let background = zero.field
-    let target: Target | null = null
+    let background = createBackgroundFollower(zero)
+    let centering: Centering | null = null
     let peaks: readonly PassedPeak[] = []
 
-    function isNearBackground(field: Vector3): boolean {
-        return computeDistanceUt(field, background) <= MAX_FOLLOWED_UT
-    }
-
-    function followBackground(field: Vector3): void {
-        if (isNearBackground(field)) {
-            const fraction =
-                BACKGROUND_STEP_UT / computeDistanceUt(field, background)
-            background = interpolateVectors(
-                background,
-                field,
-                Math.min(fraction, 1),
-            )
-        } else if (!target) {
-            background = filter.measureZero()?.field ?? background
-        }
-    }
-
-    /** Returns false for a dip, which the detector also reports when the phone leaves a screw and returns. */
-    function addPeak({ peak, metal }: Reading, field: Vector3): boolean {
+    /** Returns true if `reading` has a peak other than the one that the phone is already on. */
+    function addPeak({ peak, metal }: Reading): boolean {
         if (!peak) return false
-        if (!target && !isNearBackground(field)) {
-            background = computeMedianField(filter.getBins())
+        const bins = filter.getBins()
+        if (!centering?.isOnPeak()) {
+            const field = background.isHeld()
+                ? computeMedianField(bins)
+                : background.getLatestField()
+            background = createBackgroundFollower({ ...zero, field })
         }
-        const { timestampMs } = peak
-        const peakUt = computeDistanceUt(
-            computeFieldAt(filter.getBins(), timestampMs),
-            background,
+        const change = findPeakChange(
+            bins,
+            peak.timestampMs,
+            background.getField(),
         )
-        if (target && peakUt < computeDistanceUt(field, background))
-            return false
+        if (!change) return false
 
-        target = {
-            background,
-            peakUt,
-            rateChange: createCentering(peakUt, zero.noiseUt),
-        }
+        const deltaUt = computeMagnitude(change)
+        const isStronger = deltaUt > RISING_RATIO * (peaks.at(-1)?.deltaUt ?? 0)
+        if (centering?.isOnPeak() && !isStronger) return false
+
+        centering = createCentering(change, zero.noiseUt)
         peaks = [
             ...peaks,
-            { timestampMs, deltaUt: peakUt, pulsing: metal.pulsing },
+            { timestampMs: peak.timestampMs, deltaUt, pulsing: metal.pulsing },
         ]
         return true
     }
 
     return (reading, field) => {
-        followBackground(field)
-        const hasNewPeak = addPeak(reading, field)
-        if (target && isTargetLost(target, field, background)) target = null
+        background.addField(field)
+        const restingZero =
+            background.isHeld() && !centering ? filter.measureZero() : null
+        if (restingZero) background = createBackgroundFollower(restingZero)
+        const hasNewPeak = addPeak(reading)
 
-        const changeUt = computeDistanceUt(
-            field,
-            target?.background ?? background,
-        )
-        const { phase, level } = target?.rateChange(changeUt) ?? {
-            phase: 'searching' as const,
-            level: computeLevel(changeUt, SEARCH_FULL_SCALE_UT),
-        }
-        return { phase, level, changeUt, peaks, hasNewPeak }
+        const change = subtractVectors(field, background.getField())
+        const changeUt = computeMagnitude(change)
+        const centeringState = centering?.addChange(change)
+        if (centeringState)
+            return { ...centeringState, changeUt, peaks, hasNewPeak }
+
+        centering = null
+        const level = computeLevel(changeUt, SEARCH_FULL_SCALE_UT)
+        return { phase: 'searching', level, changeUt, peaks, hasNewPeak }
     }
 }
 

@@ -1,7 +1,7 @@
 import type { Reading } from '../pipeline'
+import { computeDistance } from '../vector'
 import { computeLevel } from './centering'
 import { createFieldFilter, type Zero } from './fieldFilter'
-import { computeDistanceUt } from './fieldWindow'
 
 /** Keeps sensor noise silent until a screw has come near. */
 const MIN_FULL_SCALE_UT = 10
@@ -24,7 +24,7 @@ export function createSensorSignalMeter(): (reading: Reading) => SensorSignal {
         zero ??= filter.measureZero()
         if (!zero) return { level: 0, changeUt: null }
 
-        const changeUt = computeDistanceUt(field, zero.field)
+        const changeUt = computeDistance(field, zero.field)
         fullScaleUt = Math.max(fullScaleUt, changeUt)
         return { level: computeLevel(changeUt, fullScaleUt), changeUt }
     }
