@@ -20,14 +20,10 @@ export function PlanOutline({
             <Path
                 d={layout.outlinePath}
                 fill={colors.primaryContainer}
-                fillOpacity={0.55}
+                fillOpacity={0.65}
             />
             {/* In the background colour, the grid shows only on the floor and needs no clip path. */}
-            <Path
-                d={layout.gridPath}
-                stroke={colors.background}
-                strokeOpacity={0.7}
-            />
+            <Path d={layout.gridPath} stroke={colors.background} />
             <Path
                 testID="room-outline"
                 d={layout.outlinePath}

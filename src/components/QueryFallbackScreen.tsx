@@ -18,8 +18,8 @@ export function QueryFallbackScreen({ query }: Props): ReactNode {
                 <StatusMessage
                     icon="database-alert-outline"
                     tone="error"
-                    title={t('map.loadFailed.title')}
-                    description={t('map.loadFailed.description')}
+                    title={t('rooms.loadFailed.title')}
+                    description={t('rooms.loadFailed.description')}
                 >
                     <ActionButton
                         label={t('common.retry')}

@@ -41,7 +41,7 @@ export function RoomPicker({
     const dispatch = useAppDispatch()
     const { selectedRoom } = useRoomSelection(rooms)
     const [isOpen, setIsOpen] = useState(isInitiallyOpen)
-    const roomName = selectedRoom?.room.name ?? t('savePoint.noRooms.title')
+    const roomName = selectedRoom?.room.name ?? t('rooms.empty.title')
 
     function closeList(): void {
         setIsOpen(false)
@@ -101,7 +101,7 @@ export function RoomPicker({
                             <ActionButton
                                 variant="tonal"
                                 icon="plus"
-                                label={t('savePoint.picker.newRoom')}
+                                label={t('rooms.newRoom')}
                                 onPress={createRoom}
                             />
                         </BottomPanel>
@@ -150,7 +150,7 @@ function RoomOption({
                         {summary.room.name}
                     </Text>
                     <SecondaryText>
-                        {t('map.pointCount', { count: summary.pointCount })}
+                        {t('rooms.pointCount', { count: summary.pointCount })}
                     </SecondaryText>
                 </View>
                 {isSelected && (

@@ -87,7 +87,7 @@ function usePlanDescription({ room, corners, points }: RoomDetail): string {
                     `${formatWallName(wall.label)}: ${formatLength(wall.lengthCm, room)}`,
             )
             .join(', '),
-        pointCount: t('map.pointCount', { count: points.length }),
+        pointCount: t('rooms.pointCount', { count: points.length }),
     })
 }
 
@@ -109,6 +109,7 @@ export function RoomPlan({
     const layout = usePlanLayout(detail, size, scale)
     const activeLocation = draft?.location ?? selectedPoint
     const isZoomed = scale > 1
+    const hasLegendSpace = isZoomed || coveredHeight <= layout.legendClearance
 
     /** Returns the position of `activeLocation` on the unzoomed canvas. */
     function computeTarget(): CanvasPosition | null {
@@ -183,7 +184,7 @@ export function RoomPlan({
                     </ZoomableCanvas>
                 )}
             </View>
-            {width > 0 && (
+            {width > 0 && hasLegendSpace && (
                 <View style={[styles.overlay, { bottom: coveredHeight }]}>
                     <PlanLegend layout={layout} planSize={size} />
                     <View style={styles.zoomButton}>

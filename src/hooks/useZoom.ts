@@ -44,8 +44,7 @@ export function useZoom(viewport: Viewport): Zoom {
 
     const requestRender = (): void => {
         'worklet'
-        // An animation mutates its current value, so this takes a copy.
-        const transform = { ...liveTransform.get() }
+        const transform = liveTransform.get()
         requestedTransform.set(transform)
         scheduleOnRN(setRenderedTransform, transform)
     }

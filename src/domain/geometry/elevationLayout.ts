@@ -1,4 +1,5 @@
 import { max, range } from 'd3-array'
+import { clampValue } from '../clampValue'
 import type { RoomDetail, ScanPoint } from '../room'
 import {
     estimateTextWidth,
@@ -49,7 +50,7 @@ export interface ElevationLayout {
     nextScanPath: string
     /** SVG path data of the caution bands, to fill. */
     cautionPath: string
-    /** SVG path data of the tick marks, to stroke. */
+    /** SVG path data to stroke: the tick marks, and a line up the wall for each point without a height. */
     tickPath: string
     ticks: Tick[]
     markers: Marker[]
@@ -69,6 +70,16 @@ function createRectPath(
     bottom: number,
 ): string {
     return `M${left.toFixed(1)},${top.toFixed(1)}H${right.toFixed(1)}V${bottom.toFixed(1)}H${left.toFixed(1)}Z`
+}
+
+function createVerticalLinesPath(
+    xValues: number[],
+    top: number,
+    bottom: number,
+): string {
+    return xValues
+        .map((x) => `M${x.toFixed(1)},${top.toFixed(1)}V${bottom.toFixed(1)}`)
+        .join('')
 }
 
 function computeFrame(
@@ -151,12 +162,12 @@ export function computeElevationLayout(
     )
     const frame = computeFrame(wallHeightCm, options)
     const floorY = frame.y + frame.height
-    const clampFraction = (value: number): number =>
-        Math.min(Math.max(value, 0), 1)
     const computeX = (offsetCm: number): number =>
-        frame.x + frame.width * clampFraction(offsetCm / wall.lengthCm)
+        frame.x + frame.width * clampValue(offsetCm / wall.lengthCm, 0, 1)
+    const computePointX = (point: ScanPoint): number =>
+        computeX(computeWallOffsetCm(wall, point))
     const computeY = (heightCm: number): number =>
-        floorY - frame.height * clampFraction(heightCm / wallHeightCm)
+        floorY - frame.height * clampValue(heightCm / wallHeightCm, 0, 1)
     const createColumnPath = (startCm: number, endCm: number): string =>
         createRectPath(computeX(startCm), frame.y, computeX(endCm), floorY)
     const createRowPath = (startCm: number, endCm: number): string =>
@@ -185,7 +196,10 @@ export function computeElevationLayout(
         height: UNKNOWN_HEIGHT_ROW_HEIGHT,
         caption: { x: frame.x, y: axisBottomY + FRAME_PADDING / 2 },
     }
-    const hasUnknownHeight = wallPoints.some((point) => point.heightCm === null)
+    const unknownHeightPoints = wallPoints.filter(
+        (point) => point.heightCm === null,
+    )
+    const hasUnknownHeight = unknownHeightPoints.length > 0
     const studWidthCm = Math.max(
         STUD_WIDTH_CM,
         (MIN_STUD_WIDTH * wall.lengthCm) / frame.width,
@@ -202,9 +216,11 @@ export function computeElevationLayout(
                 ),
             )
             .join(''),
-        nextScanPath: estimate.nextScanOffsetsCm
-            .map((offsetCm) => `M${computeX(offsetCm)},${frame.y}V${floorY}`)
-            .join(''),
+        nextScanPath: createVerticalLinesPath(
+            estimate.nextScanOffsetsCm.map(computeX),
+            frame.y,
+            floorY,
+        ),
         cautionPath: estimate.cautionZones
             .flatMap(({ verticalBand, horizontalBand }) => [
                 createColumnPath(verticalBand.startCm, verticalBand.endCm),
@@ -216,12 +232,20 @@ export function computeElevationLayout(
                     : '',
             ])
             .join(''),
-        tickPath: ticks
-            .map(({ x }) => `M${x.toFixed(1)},${floorY + 4}v8`)
-            .join(''),
+        tickPath:
+            createVerticalLinesPath(
+                ticks.map(({ x }) => x),
+                floorY + 4,
+                floorY + 12,
+            ) +
+            createVerticalLinesPath(
+                unknownHeightPoints.map(computePointX),
+                frame.y,
+                floorY,
+            ),
         ticks,
         markers: computeMarkers(wallPoints, (point) => ({
-            x: computeX(computeWallOffsetCm(wall, point)),
+            x: computePointX(point),
             y:
                 point.heightCm === null
                     ? row.y + row.height / 2

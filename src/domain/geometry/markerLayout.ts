@@ -12,7 +12,7 @@ export const BADGE_OFFSET = 11
 export const BOLT_PATH = 'M-2.4,-4.6H2.4L0.7,-1H2.6L-1,5V0.6H-2.4Z'
 
 /** Below this distance, one marker would cover another's number. */
-const MERGE_DISTANCE = 19
+const MERGE_DISTANCE = 22
 
 /** A numbered dot, which stands for several points if they overlap. */
 export interface Marker extends CanvasPosition {
@@ -50,8 +50,12 @@ export function computeMarkers(
         marker.points.push(point)
         marker.pulsing ||= point.pulsing
     }
-    // Badges are on the right, so drawing from right to left keeps them on top.
-    return sort(markers, ({ x }) => -x)
+    // Pulsing markers are drawn last, and the others from right to left, which keeps the badges on top.
+    return sort(
+        markers,
+        ({ pulsing }) => Number(pulsing),
+        ({ x }) => -x,
+    )
 }
 
 /** Returns the marker that stands for the point with `pointId`. */

@@ -46,7 +46,7 @@ interface PlanLayoutOptions {
 export interface PlanLayout {
     projection: PlanProjection
     outlinePath: string
-    /** Covers the outline's bounding box, so it has to be clipped to `outlinePath`. */
+    /** Covers the outline's bounding box, so it extends past the walls of a room that is not a rectangle. */
     gridPath: string
     markers: Marker[]
     labels: DimensionLabel[]
@@ -54,6 +54,8 @@ export interface PlanLayout {
     scaleBar: CanvasPosition & { path: string; text: string }
     /** The origin of `NORTH_ARROW_PATH`. */
     northArrow: CanvasPosition
+    /** The distance by which the legend can move towards the outline before they overlap. */
+    legendClearance: number
 }
 
 function selectGridStepCm(pixelsPerCm: number, units: Units): number {
@@ -110,6 +112,8 @@ export function computePlanLayout(
         },
     })
     const gridStepCm = selectGridStepCm(projection.pixelsPerCm, units)
+    const { minYCm, maxYCm } = computeBoundingBox(corners)
+    const outlineHeight = (maxYCm - minYCm) * projection.pixelsPerCm
     const scaleBarLengthCm = 2 * gridStepCm
     const scaleBarWidth = scaleBarLengthCm * projection.pixelsPerCm
 
@@ -126,5 +130,6 @@ export function computePlanLayout(
             y: size.height - 13,
         },
         northArrow: { x: size.width - 23, y: size.height - 36 },
+        legendClearance: size.height - outlineHeight - 2 * PLAN_PADDING,
     }
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue'
 import type { CanvasPosition, CanvasRect, CanvasSize } from './canvasLayout'
 
 const MAX_SCALE = 10
@@ -16,11 +17,6 @@ export interface Viewport extends CanvasSize {
 }
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 }
-
-function clampValue(value: number, min: number, max: number): number {
-    'worklet'
-    return Math.min(Math.max(value, min), max)
-}
 
 /** Moves the canvas by `change`, but no further than until its edge enters the visible area. */
 export function applyPan(

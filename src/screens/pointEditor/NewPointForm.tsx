@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import { useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import {
     DiscardChangesGuard,
     type DiscardChangesGuardHandle,
@@ -20,6 +20,9 @@ import { PointEditor } from './PointEditor'
 import { EMPTY_FORM, hasFormChanged, selectSurface } from './pointForm'
 import type { SavePoint } from './usePointSubmission'
 
+/** Above this text size, the header has space only for the room picker. */
+const MAX_TITLE_FONT_SCALE = 1.1
+
 interface Props {
     readonly reading: CapturedReading
     readonly room: Room
@@ -36,6 +39,7 @@ export function NewPointForm({
     const { t } = useTranslation()
     const router = useRouter()
     const dispatch = useAppDispatch()
+    const hasTitle = useWindowDimensions().fontScale <= MAX_TITLE_FONT_SCALE
     const { system } = useServices()
     const showSnackbar = useSnackbar()
     const navigateBack = useNavigateBack()
@@ -76,12 +80,15 @@ export function NewPointForm({
                     <Screen
                         isEdgeToEdge
                         navigation="close"
-                        title={t('savePoint.title')}
+                        title={hasTitle ? t('savePoint.title') : undefined}
                         actions={
                             <RoomPicker
                                 rooms={rooms}
                                 isInitiallyOpen={isPickerInitiallyOpen}
-                                style={styles.picker}
+                                style={[
+                                    styles.picker,
+                                    { maxWidth: hasTitle ? '45%' : '80%' },
+                                ]}
                             />
                         }
                     >
@@ -106,5 +113,5 @@ export function NewPointForm({
 }
 
 const styles = StyleSheet.create({
-    picker: { maxWidth: '48%', paddingLeft: 8, paddingRight: 4 },
+    picker: { paddingHorizontal: 4 },
 })

@@ -15,6 +15,7 @@ import type { CapturedReading, RoomDetail } from '../../domain/room'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useLayoutSize } from '../../hooks/useLayoutSize'
 import { useAppSelector } from '../../store/hooks'
+import { useAppTheme } from '../../theme/theme'
 import { evaluatePointForm } from './evaluatePointForm'
 import { PointFields } from './PointFields'
 import { applyTap, selectSurface, type PointForm } from './pointForm'
@@ -44,6 +45,7 @@ export function PointEditor({
     onSave,
 }: Props): ReactNode {
     const { t } = useTranslation()
+    const { colors } = useAppTheme()
     const { formatLengthValue } = useFormatters()
     const units = useAppSelector((state) => state.settings.units)
     const { hasSubmitted, isSaving, saveError, submitChanges } =
@@ -97,7 +99,13 @@ export function PointEditor({
                 />
                 {message !== null && (
                     <View
-                        style={[styles.message, { bottom: coveredHeight + 4 }]}
+                        style={[
+                            styles.message,
+                            {
+                                bottom: coveredHeight,
+                                backgroundColor: colors.background,
+                            },
+                        ]}
                     >
                         <InlineMessage text={message} />
                     </View>
@@ -152,8 +160,9 @@ const styles = StyleSheet.create({
     // The message floats, so that the plan does not move under the user's finger.
     message: {
         position: 'absolute',
-        left: 16,
-        right: 16,
+        width: '100%',
+        paddingHorizontal: 16,
+        paddingBottom: 8,
         pointerEvents: 'none',
     },
     form: { gap: 8 },

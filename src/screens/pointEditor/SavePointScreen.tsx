@@ -62,12 +62,12 @@ export function SavePointScreen(): ReactNode {
             <Screen navigation="close" title={t('savePoint.title')}>
                 <StatusMessage
                     icon="floor-plan"
-                    title={t('savePoint.noRooms.title')}
-                    description={t('savePoint.noRooms.description')}
+                    title={t('rooms.empty.title')}
+                    description={t('savePoint.noRoomsDescription')}
                 >
                     <ActionButton
                         icon="plus"
-                        label={t('savePoint.picker.newRoom')}
+                        label={t('rooms.newRoom')}
                         onPress={() => {
                             router.navigate(NEW_ROOM_HREF)
                         }}

@@ -63,9 +63,14 @@ export function DismissibleSheet({
             onAccessibilityEscape={onDismiss}
             style={[styles.sheet, animatedStyle]}
         >
-            <BottomPanel style={styles.panel}>
+            <BottomPanel
+                style={[
+                    styles.panel,
+                    { backgroundColor: colors.surfaceContainerHigh },
+                ]}
+            >
                 <GestureDetector gesture={drag}>
-                    <View collapsable={false}>
+                    <View testID="sheet-handle" collapsable={false}>
                         <View
                             style={[
                                 styles.handle,

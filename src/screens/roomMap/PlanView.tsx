@@ -39,6 +39,6 @@ export function PlanView({
 }
 
 const styles = StyleSheet.create({
-    panel: { maxHeight: '42%', gap: 8 },
+    panel: { maxHeight: '46%' },
     hidden: { opacity: 0, pointerEvents: 'none' },
 })

@@ -56,6 +56,7 @@ export function PointActions({
                 <DeleteDialog
                     title={t('map.point.deleteTitle', { pointNumber })}
                     description={t('map.point.deleteDescription')}
+                    confirmLabel={t('map.point.deleteConfirm')}
                     onDelete={handleDelete}
                     onClose={() => {
                         setIsDeleteDialogOpen(false)

@@ -1,6 +1,12 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native'
+import {
+    AccessibilityInfo,
+    ScrollView,
+    StyleSheet,
+    View,
+    type ViewProps,
+} from 'react-native'
 import { Text } from 'react-native-paper'
 import { ChoiceChips } from '../../components/ChoiceChips'
 import { FigureRow } from '../../components/FigureRow'
@@ -37,11 +43,17 @@ export function PointSheet({
     const formatPointName = ({ pointNumber }: ScanPoint): string =>
         t('map.point.name', { pointNumber })
 
+    const heading = `${formatPointName(point)}, ${surfaceName}, ${position}`
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(heading)
+    }, [heading])
+
     const header = (
         <View
             accessible
             role="heading"
-            aria-label={`${formatPointName(point)}, ${surfaceName}, ${position}`}
+            aria-label={heading}
             style={[styles.row, styles.fill]}
         >
             <PointBadge value={point.pointNumber} reading={point} />
@@ -88,10 +100,10 @@ export function PointSheet({
                     />
                 )}
                 {point.pulsing && <PoweredLineLabel />}
+                <FigureRow figures={figures} />
                 <View style={styles.row}>
                     <PointPhoto point={point} />
                     <View style={[styles.fill, styles.facts]}>
-                        <FigureRow figures={figures} />
                         {point.note !== '' && (
                             <Text variant="bodyMedium">{point.note}</Text>
                         )}
@@ -115,5 +127,5 @@ const styles = StyleSheet.create({
     // The chips scroll to the sheet's edges.
     scrollView: { marginHorizontal: -16 },
     content: { gap: 8, paddingHorizontal: 16 },
-    facts: { gap: 8 },
+    facts: { gap: 4 },
 })

@@ -1,14 +1,16 @@
 import { useRouter } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { Menu } from 'react-native-paper'
+import { useWindowDimensions } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { DeleteRoomDialog } from '../../components/DeleteRoomDialog'
-import { IconAction } from '../../components/IconAction'
 import { usePremiumGate } from '../../context/PremiumProvider'
 import type { RoomDetail } from '../../domain/room'
 import { useCsvExport } from '../../hooks/useCsvExport'
+import { OverflowMenu } from './OverflowMenu'
+
+/** Above this text size, a labelled export button would displace the room's name. */
+const MAX_BUTTON_FONT_SCALE = 1.15
 
 interface Props {
     readonly detail: RoomDetail
@@ -18,85 +20,77 @@ interface Props {
 export function RoomActions({ detail }: Props): ReactNode {
     const { t } = useTranslation()
     const router = useRouter()
+    const { fontScale } = useWindowDimensions()
     const exportCsv = useCsvExport()
     const { isPremium, runPremiumAction } = usePremiumGate()
-    const [overlay, setOverlay] = useState<'menu' | 'deleteDialog' | null>(null)
-
-    function closeOverlay(): void {
-        setOverlay(null)
-    }
+    const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
     function openPremiumRoute(segment: 'report' | 'edit'): void {
-        closeOverlay()
         runPremiumAction(() => {
             router.navigate(`/room/${detail.room.id}/${segment}`)
         })
     }
 
+    const exportProps = {
+        label: t('map.exportPdf'),
+        onPress: () => {
+            openPremiumRoute('report')
+        },
+    }
+
     return (
         <>
-            <ActionButton
-                variant="tonal"
-                isLocked={!isPremium}
-                label={t('map.exportPdf')}
-                onPress={() => {
-                    openPremiumRoute('report')
-                }}
-                style={styles.exportButton}
+            {fontScale > MAX_BUTTON_FONT_SCALE ? (
+                <IconAction
+                    icon={isPremium ? 'file-pdf-box' : 'file-lock-outline'}
+                    {...exportProps}
+                />
+            ) : (
+                <ActionButton
+                    variant="tonal"
+                    isLocked={!isPremium}
+                    {...exportProps}
+                />
+            )}
+            <OverflowMenu
+                label={t('map.menu.open')}
+                items={[
+                    {
+                        title: t('map.menu.editRoom'),
+                        icon: isPremium ? 'pencil-outline' : 'lock-outline',
+                        onPress: () => {
+                            openPremiumRoute('edit')
+                        },
+                    },
+                    {
+                        title: t('map.menu.exportCsv'),
+                        icon: isPremium
+                            ? 'file-delimited-outline'
+                            : 'lock-outline',
+                        onPress: () => {
+                            exportCsv(detail)
+                        },
+                    },
+                    {
+                        title: t('map.menu.deleteRoom'),
+                        icon: 'trash-can-outline',
+                        onPress: () => {
+                            setIsDeleteDialogOpen(true)
+                        },
+                    },
+                ]}
             />
-            <Menu
-                visible={overlay === 'menu'}
-                onDismiss={closeOverlay}
-                overlayAccessibilityLabel={t('common.close')}
-                anchorPosition="bottom"
-                anchor={
-                    <IconAction
-                        icon="dots-vertical"
-                        label={t('map.menu.open')}
-                        onPress={() => {
-                            setOverlay('menu')
-                        }}
-                    />
-                }
-            >
-                <Menu.Item
-                    leadingIcon={isPremium ? 'pencil-outline' : 'lock-outline'}
-                    title={t('map.menu.editRoom')}
-                    onPress={() => {
-                        openPremiumRoute('edit')
-                    }}
-                />
-                <Menu.Item
-                    leadingIcon={
-                        isPremium ? 'file-delimited-outline' : 'lock-outline'
-                    }
-                    title={t('map.menu.exportCsv')}
-                    onPress={() => {
-                        closeOverlay()
-                        exportCsv(detail)
-                    }}
-                />
-                <Menu.Item
-                    leadingIcon="trash-can-outline"
-                    title={t('map.menu.deleteRoom')}
-                    onPress={() => {
-                        setOverlay('deleteDialog')
-                    }}
-                />
-            </Menu>
-            {overlay === 'deleteDialog' && (
+            {isDeleteDialogOpen && (
                 <DeleteRoomDialog
                     room={detail.room}
                     onDeleted={() => {
                         router.dismissTo('/rooms')
                     }}
-                    onClose={closeOverlay}
+                    onClose={() => {
+                        setIsDeleteDialogOpen(false)
+                    }}
                 />
             )}
         </>
     )
 }
-
-const styles = StyleSheet.create({
-    exportButton: { maxWidth: '40%' },
-})

@@ -83,7 +83,7 @@ export function WallDetail({
                 role="img"
                 aria-label={t('map.walls.label', {
                     wallName: formatWallName(wall.label),
-                    pointCount: t('map.pointCount', {
+                    pointCount: t('rooms.pointCount', {
                         count: wallPoints.length,
                     }),
                 })}

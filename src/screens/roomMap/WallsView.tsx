@@ -46,7 +46,7 @@ export function WallsView({
             count > 0
                 ? `${formatWallLabel(wall.label)} · ${count}`
                 : formatWallLabel(wall.label),
-        accessibilityLabel: `${formatWallName(wall.label)}, ${t('map.pointCount', { count })}`,
+        accessibilityLabel: `${formatWallName(wall.label)}, ${t('rooms.pointCount', { count })}`,
     }))
 
     function selectWall(startCornerId: string): void {

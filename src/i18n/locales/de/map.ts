@@ -8,7 +8,7 @@ export const map: typeof english = {
     menu: {
         open: 'Weitere Optionen',
         editRoom: 'Raum bearbeiten',
-        exportCsv: 'Als CSV exportieren',
+        exportCsv: 'CSV exportieren',
         deleteRoom: 'Raum löschen',
     },
     readOnly:
@@ -17,10 +17,6 @@ export const map: typeof english = {
         title: 'Raum nicht gefunden',
         description: 'Vielleicht wurde er gelöscht.',
         action: 'Alle Räume anzeigen',
-    },
-    loadFailed: {
-        title: 'Der Raum lässt sich nicht öffnen',
-        description: 'Es wurde nichts geändert oder gelöscht.',
     },
     northLetter: 'N',
     plan: {
@@ -61,6 +57,7 @@ export const map: typeof english = {
         overlapping: 'Punkte an dieser Stelle',
         edit: 'Punkt bearbeiten',
         editHint: 'Verschiebt den Punkt oder ändert Höhe und Notiz',
+        deleteConfirm: 'Punkt löschen',
         deleteTitle: 'Punkt {{pointNumber}} löschen?',
         deleteDescription:
             'Das lässt sich nicht rückgängig machen. Die anderen Punkte behalten ihre Nummern.',

@@ -6,13 +6,9 @@ export const savePoint: typeof english = {
     picker: {
         title: 'Raum wählen',
         open: 'Raum: {{roomName}}',
-        newRoom: 'Neuer Raum',
     },
-    noRooms: {
-        title: 'Noch keine Räume',
-        description:
-            'Lege zuerst den Raum an. Dein Messwert bleibt erhalten, und du kommst hierher zurück.',
-    },
+    noRoomsDescription:
+        'Lege zuerst den Raum an. Dein Messwert bleibt erhalten, und du kommst hierher zurück.',
     noReading: {
         title: 'Kein Messwert zum Speichern',
         action: 'Zum Scannen',
@@ -23,7 +19,7 @@ export const savePoint: typeof english = {
     hints: {
         empty: 'Tippe auf den Plan oder gib Maße ein.',
         approximate: '≈ Ungefähr, bis du das Maß eingibst.',
-        typed: 'Wird als gemessen gespeichert.',
+        typed: 'Nach deinem Maß eingezeichnet.',
     },
     fields: {
         offset: 'Ab linker Ecke',

@@ -16,10 +16,6 @@ export const map = {
         description: 'It may have been deleted.',
         action: 'Show all rooms',
     },
-    loadFailed: {
-        title: 'Could not open the room',
-        description: 'Nothing was changed or deleted.',
-    },
     northLetter: 'N',
     plan: {
         label: 'Plan of {{roomName}}, north at the top. {{walls}}. {{pointCount}}.',
@@ -59,6 +55,7 @@ export const map = {
         overlapping: 'Points at this spot',
         edit: 'Edit point',
         editHint: 'Moves the point or changes its height and note',
+        deleteConfirm: 'Delete point',
         deleteTitle: 'Delete point {{pointNumber}}?',
         deleteDescription:
             'This cannot be undone. The other points keep their numbers.',

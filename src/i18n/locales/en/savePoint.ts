@@ -4,13 +4,9 @@ export const savePoint = {
     picker: {
         title: 'Choose a room',
         open: 'Room: {{roomName}}',
-        newRoom: 'New room',
     },
-    noRooms: {
-        title: 'No rooms yet',
-        description:
-            'Outline the room first. Your reading is kept, and you come back here.',
-    },
+    noRoomsDescription:
+        'Outline the room first. Your reading is kept, and you come back here.',
     noReading: {
         title: 'No reading to save',
         action: 'Go to Scan',
@@ -22,7 +18,7 @@ export const savePoint = {
     hints: {
         empty: 'Tap the map, or type what you measured.',
         approximate: '≈ Approximate until you type the distance.',
-        typed: 'Saved as a measured position.',
+        typed: 'Positioned by your measurement.',
     },
     fields: {
         offset: 'From left corner',
