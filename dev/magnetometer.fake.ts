@@ -1,4 +1,3 @@
-import type { Sample } from '../src/domain/signal/sample'
 import { ZERO_VECTOR } from '../src/domain/signal/vector'
 import { VIBRATION_DURATIONS_MS } from '../src/services/haptics'
 import type { MagnetometerService } from '../src/services/magnetometer'

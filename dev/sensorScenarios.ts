@@ -6,6 +6,7 @@ import {
 import { createSample, type Sample } from '../src/domain/signal/sample'
 import { scaleVector, ZERO_VECTOR } from '../src/domain/signal/vector'
 import { createWaypointPath, repeatPath } from './simulator/paths'
+import type { Phone } from './simulator/phones'
 import { FAINT_SCREW_PASS, FAINT_SCREW_RETURN } from './simulator/pinpointWalls'
 import { createCable, createScrew, type FieldSource } from './simulator/sources'
 import {
@@ -31,10 +32,10 @@ const [backgroundSample] = createWallSimulator({
     isHandHeld: false,
 }).readSamplesUntil(1)
 
-/** Returns the baseline that a calibration at rest measures on the default phone. */
-export function computeScenarioBaseline(): Baseline {
+/** Returns the baseline that a calibration at rest measures on `phone`. */
+export function computeScenarioBaseline(phone?: Phone): Baseline {
     return computeBaseline(
-        createWallSimulator({ seed: SCENARIO_SEED }).readSamplesUntil(
+        createWallSimulator({ seed: SCENARIO_SEED, phone }).readSamplesUntil(
             CALIBRATION_DURATION_MS,
         ),
     )

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View, type ViewProps } from 'react-native'
 import { getBand, MAX_STRENGTH } from '../domain/signal/strength'
 
-interface Props extends ViewProps {
+interface Props extends Readonly<ViewProps> {
     /** Null when there is no live reading. */
     readonly strength: number | null
 }

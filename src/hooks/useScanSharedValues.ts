@@ -14,10 +14,10 @@ const READINGS_PER_TRACE_POINT = 3
 /** The values that animate the gauge and the graph without a React render. */
 export interface ScanSharedValues {
     /** From 0 to 100. */
-    level: DerivedValue<number>
-    trace: DerivedValue<TracePoint[]>
+    readonly level: DerivedValue<number>
+    readonly trace: DerivedValue<TracePoint[]>
     /** Increases with each feedback event, also when muted. */
-    pulseCount: DerivedValue<number>
+    readonly pulseCount: DerivedValue<number>
 }
 
 interface ScanSharedValueWriter {

@@ -1,7 +1,6 @@
 import { describe, expect, it } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { pairs } from 'd3-array'
-import { getAnimatedStyle } from 'react-native-reanimated'
 import { createDemoRooms } from '../../../dev/demo/demoRooms'
 import { roomsApi } from '../../store/roomsApi'
 import { advanceTime, renderApp, setLayoutSize } from '../renderApp'
@@ -130,8 +129,9 @@ describe('Mute', () => {
 
         await playScenario(app, 'offset-20-ut', 2000)
 
-        expect(getAnimatedStyle(screen.getByTestId('graph-dot'))).toMatchObject(
-            { transform: [{ translateY: expect.closeTo(-77, -1) }] },
+        expect(screen.getByTestId('graph-dot').props).toHaveProperty(
+            'jestAnimatedStyle.value.transform',
+            [{ translateY: expect.closeTo(-77, -1) }],
         )
     })
 })
