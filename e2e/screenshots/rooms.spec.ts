@@ -57,7 +57,7 @@ test('room list', async ({
     await pressButton(t('common.cancel'))
 
     await pressButton(t('rooms.search.label'))
-    await page.getByRole('searchbox').fill('Garage')
+    await page.getByPlaceholder(t('rooms.search.label')).fill('Garage')
     await captureScreen('rooms-no-search-result')
     await pressButton(t('rooms.search.reset'))
 

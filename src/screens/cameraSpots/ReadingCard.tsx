@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
         paddingVertical: 8,
         paddingLeft: 12,
         paddingRight: 4,
-        opacity: 0.94,
     },
     text: { flex: 1, paddingLeft: 12 },
 })

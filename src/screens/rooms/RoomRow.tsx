@@ -102,6 +102,7 @@ export function RoomRow({ summary, onAction }: Props): ReactNode {
                     { backgroundColor: colors.surfaceContainerLow },
                 ]}
                 containerStyle={styles.content}
+                contentStyle={styles.text}
             />
         </Swipeable>
     )
@@ -133,6 +134,7 @@ function SwipeHint({
 const styles = StyleSheet.create({
     row: { paddingLeft: 16, paddingRight: 16, paddingVertical: 6 },
     content: { alignItems: 'center' },
+    text: { flex: 1 },
     hint: {
         minWidth: 88,
         alignItems: 'center',

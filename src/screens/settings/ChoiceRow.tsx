@@ -33,6 +33,7 @@ export function ChoiceRow<Key extends 'sensitivity' | 'units'>({
                 style={{
                     width: options.length * SEGMENT_WIDTH * fontScale,
                     maxWidth: '100%',
+                    flexGrow: 1,
                 }}
             />
         </SettingsRow>

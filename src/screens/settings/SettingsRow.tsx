@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
         paddingVertical: 8,
     },
     wrapping: { flexWrap: 'wrap' },
-    text: { flexGrow: 1, flexShrink: 1 },
+    // The text takes the free space, so a growing control fills only a line of its own.
+    text: { flexGrow: 1000, flexShrink: 1 },
 })
