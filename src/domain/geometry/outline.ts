@@ -10,7 +10,7 @@ import {
 import { MIN_WALL_LENGTH_CM } from './validateCorners'
 import { computeWalls, type Wall } from './walls'
 
-export interface WallMeasurement {
+interface WallMeasurement {
     /** Null if the length is not known yet; `traceOutline` then estimates it. */
     lengthCm: number | null
     /** The interior angle at the wall's right corner: 90 if convex and square, 270 if reflex. */
@@ -24,7 +24,7 @@ export interface Outline<Measurement = WallMeasurement> {
     walls: readonly Measurement[]
 }
 
-export interface TracedOutline {
+interface TracedOutline {
     /** The left corner of each wall, with the first at (0, 0). */
     corners: PlanPosition[]
     /** True if the walls do not meet, so that `corners` has one more wall than the outline. */

@@ -13,7 +13,7 @@ export type PointLocation = Pick<
     'xCm' | 'yCm' | 'wallLabel' | 'wallStartCornerId'
 >
 
-export interface WallOffset {
+interface WallOffset {
     wall: Wall
     /** The distance from the wall's left corner, seen from inside the room. */
     offsetCm: number

@@ -16,7 +16,7 @@ import {
 import { computeWalls, type Wall } from './walls'
 
 /** The reason why a point does not fit an edited room. */
-export type PointConflict =
+type PointConflict =
     | 'wallRemoved'
     | 'wallTooShort'
     | 'outsideRoom'

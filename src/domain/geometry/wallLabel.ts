@@ -2,7 +2,7 @@ import { normalizeDegrees } from './plan'
 
 /** The sides of a room in clockwise order, 90° apart. */
 export const SIDES = ['north', 'east', 'south', 'west'] as const
-export type Side = (typeof SIDES)[number]
+type Side = (typeof SIDES)[number]
 
 /** Makes walls at exactly 45° round the same way despite floating-point error. */
 const ROUNDING_BIAS_DEG = 0.001

@@ -2,7 +2,7 @@ import { normalizeInput } from './normalizeInput'
 
 export type AngleError = 'empty' | 'malformed' | 'outOfRange'
 
-export type AngleResult =
+type AngleResult =
     { angleDeg: number; error: null } | { angleDeg: null; error: AngleError }
 
 /** Parses a typed interior angle such as `90`, `92,5°` or `270 Grad`, which must be in (0, 360). */

@@ -12,7 +12,7 @@ export type LengthError =
     | 'ambiguousSeparator'
     | 'improperFraction'
 
-export type LengthResult =
+type LengthResult =
     { lengthCm: number; error: null } | { lengthCm: null; error: LengthError }
 
 const UNIT_NAMES = ['m', 'cm', 'mm', 'ft', 'in'] as const

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     details: { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
     notes: { marginBottom: 4 },
     previewContainer: { paddingHorizontal: 16, paddingVertical: 4 },
-    preview: { flexDirection: 'row', gap: 4, padding: 4, paddingRight: 12 },
+    preview: { flexDirection: 'row', gap: 8, padding: 4, paddingRight: 12 },
 })

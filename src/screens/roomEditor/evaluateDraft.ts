@@ -7,7 +7,7 @@ import {
 } from '../../domain/geometry/validateCorners'
 import { computeWalls, type Wall } from '../../domain/geometry/walls'
 import { MAX_ROOM_NOTES_LENGTH, type Corner } from '../../domain/room'
-import { roomNameSchema } from '../../domain/roomSchema'
+import { validateRoomName } from '../../domain/roomName'
 import type { Units } from '../../domain/settings'
 import { parseAngle, type AngleError } from '../../domain/units/parseAngle'
 import { parseLength, type LengthError } from '../../domain/units/parseLength'
@@ -27,7 +27,7 @@ export type FieldError =
 export type FieldId =
     'name' | 'notes' | 'ceilingHeight' | `${'length' | 'angle'}:${string}`
 
-export type OutlineStatus =
+type OutlineStatus =
     'incomplete' | 'closed' | 'open' | 'anticlockwise' | OutlineError['code']
 
 export interface DraftEvaluation {
@@ -84,11 +84,8 @@ function readCeilingHeight(input: NumericInput, units: Units): FieldResult {
 }
 
 function validateName(name: string): FieldError | undefined {
-    const { error } = roomNameSchema.safeParse(name)
-    if (!error) return undefined
-    return error.issues[0].code === 'too_big'
-        ? 'editor.nameErrors.tooLong'
-        : 'editor.nameErrors.empty'
+    const error = validateRoomName(name)
+    return error ? `editor.nameErrors.${error}` : undefined
 }
 
 function validateNotes(notes: string): FieldError | undefined {
