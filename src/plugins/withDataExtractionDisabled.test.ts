@@ -42,7 +42,7 @@ describe('withDataExtractionDisabled', () => {
             })
 
             expect(rules).toHaveProperty(
-                ['data-extraction-rules', section, 0, 'exclude'],
+                `data-extraction-rules.${section}[0].exclude`,
                 expect.arrayContaining(
                     ['root', 'file', 'database', 'sharedpref'].map(
                         (domain) => ({ $: { domain, path: '.' } }),

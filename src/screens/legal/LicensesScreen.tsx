@@ -18,7 +18,7 @@ const SECTIONS = Object.entries(packagesByLicense).map(
     }),
 )
 
-/** Lists the production dependencies by licence. `npm run licenses` generates the data. */
+/** Lists the production dependencies by licence. `npm run generate:licenses` generates the data. */
 export function LicensesScreen(): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()

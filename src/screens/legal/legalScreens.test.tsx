@@ -45,7 +45,7 @@ describe('LicensesScreen', () => {
         ])
     })
 
-    it('has an entry from `npm run licenses` for every dependency', () => {
+    it('has an entry from `npm run generate:licenses` for every dependency', () => {
         const listedNames = Object.values(packagesByLicense).flatMap(
             Object.keys,
         )
