@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { BottomNavigation, Icon } from 'react-native-paper'
 
 const TABS: Record<
@@ -20,6 +22,7 @@ export function TabNavigator(): ReactNode {
     return (
         <Tabs
             screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <TabContent>{children}</TabContent>}
             tabBar={(tabBar) => (
                 <BottomNavigation.Bar
                     navigationState={tabBar.state}
@@ -46,3 +49,20 @@ export function TabNavigator(): ReactNode {
         </Tabs>
     )
 }
+
+interface TabContentProps {
+    readonly children: ReactNode
+}
+
+/** An inactive tab stays mounted, so it has to be hidden from screen readers. */
+function TabContent({ children }: TabContentProps): ReactNode {
+    return (
+        <View aria-hidden={!useIsFocused()} style={styles.content}>
+            {children}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+})
