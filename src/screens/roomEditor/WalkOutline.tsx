@@ -16,6 +16,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize'
 import { useAppTheme } from '../../theme/theme'
 
 const PADDING = 32
+const MIN_DRAWING_HEIGHT = 130
 /** The view covers at least this distance, so that the first steps visibly lengthen the line. */
 const MIN_EXTENT_CM = 300
 
@@ -23,6 +24,7 @@ interface Props {
     /** The marked corners, followed by the user's position once they have left the last one. */
     readonly positions: readonly PlanPosition[]
     readonly cornerCount: number
+    readonly minHeight?: number
 }
 
 function computeMinExtent(positions: readonly PlanPosition[]): PlanPosition[] {
@@ -33,8 +35,12 @@ function computeMinExtent(positions: readonly PlanPosition[]): PlanPosition[] {
     }))
 }
 
-/** Draws the walk so far with north up. The wall in progress is dotted. */
-export function WalkOutline({ positions, cornerCount }: Props): ReactNode {
+/** Draws a walk with north up, in the free space of its column. The wall in progress is dotted. */
+export function WalkOutline({
+    positions,
+    cornerCount,
+    minHeight,
+}: Props): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const { width, height, onLayout } = useLayoutSize()
@@ -54,9 +60,9 @@ export function WalkOutline({ positions, cornerCount }: Props): ReactNode {
             role="img"
             aria-label={t('walking.outline', { cornerCount })}
             onLayout={onLayout}
-            style={styles.container}
+            style={[styles.container, { minHeight }]}
         >
-            {width > 0 && (
+            {height >= MIN_DRAWING_HEIGHT && (
                 <Svg
                     width={width}
                     height={height}
@@ -121,5 +127,5 @@ export function WalkOutline({ positions, cornerCount }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    container: { flexGrow: 1, minHeight: 160 },
+    container: { flexGrow: 1 },
 })

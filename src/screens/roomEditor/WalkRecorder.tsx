@@ -79,13 +79,10 @@ export function WalkRecorder({
                             isSquared ? squareWalls(walls) : walls,
                         )}
                         cornerCount={cornerCount}
+                        minHeight={160}
                     />
                     <FigureRow
                         figures={[
-                            {
-                                label: t('walking.figures.corners'),
-                                value: String(cornerCount),
-                            },
                             {
                                 label: t('walking.figures.steps'),
                                 value: String(stepCount),

@@ -15,12 +15,19 @@ import {
 import { useFormatters } from '../../hooks/useFormatters'
 import { useAppDispatch, useAppSelector } from '../../store/hooks'
 import { updateSettings } from '../../store/settingsSlice'
+import { WalkOutline } from './WalkOutline'
 
 const INSTRUCTIONS = [
     { key: 'start', icon: 'cellphone-marker' },
     { key: 'mark', icon: 'shoe-print' },
     { key: 'finish', icon: 'flag-checkered' },
 ] as const
+const EXAMPLE_POSITIONS = [
+    { xCm: 0, yCm: 0 },
+    { xCm: 420, yCm: 0 },
+    { xCm: 420, yCm: 300 },
+    { xCm: 0, yCm: 300 },
+]
 /** Leaves room for the field's hint or error above the keyboard. */
 const KEYBOARD_OFFSET = 64
 
@@ -68,6 +75,12 @@ export function WalkSetup({ isStarting, onStart }: Props): ReactNode {
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
             >
+                <View aria-hidden style={styles.illustration}>
+                    <WalkOutline
+                        positions={EXAMPLE_POSITIONS}
+                        cornerCount={3}
+                    />
+                </View>
                 <Panel style={styles.instructions}>
                     {INSTRUCTIONS.map(({ key, icon }) => (
                         <FeatureRow
@@ -111,8 +124,9 @@ export function WalkSetup({ isStarting, onStart }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    content: { gap: 16, paddingHorizontal: 16, paddingVertical: 4 },
-    instructions: { gap: 16 },
+    content: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 4 },
+    illustration: { flexGrow: 1 },
+    instructions: { gap: 16, marginBottom: 16 },
     hint: { paddingHorizontal: 16, paddingTop: 4 },
     footer: { padding: 16, paddingTop: 8 },
 })

@@ -4,7 +4,14 @@ import { Accelerometer, Pedometer } from 'expo-sensors'
 import { Platform } from 'react-native'
 import { createMotionService } from './motion'
 
-jest.mock('expo-sensors')
+jest.mock('expo-sensors', () => ({
+    Accelerometer: { addListener: jest.fn(), setUpdateInterval: jest.fn() },
+    Pedometer: {
+        isAvailableAsync: jest.fn(),
+        requestPermissionsAsync: jest.fn(),
+        watchStepCount: jest.fn(),
+    },
+}))
 
 const accelerometer = jest.mocked(Accelerometer)
 const pedometer = jest.mocked(Pedometer)

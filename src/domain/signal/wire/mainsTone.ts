@@ -1,7 +1,10 @@
-import { median } from 'd3-array'
 import type { Sample } from '../sample'
 import type { SampleWindow, WindowSample } from './sampleWindow'
-import { computeAliasHz, computeFourierMagnitude } from './spectrum'
+import {
+    computeAliasHz,
+    computeFourierMagnitude,
+    computeVectorFourierMagnitude,
+} from './spectrum'
 
 const MAINS_FREQUENCIES_HZ = [50, 60]
 /** Below this frequency, an aliased tone is indistinguishable from hand motion. */
@@ -19,6 +22,8 @@ const MIN_POWER_RATIO = 7
 const NYQUIST_RATIO_INCREASE = 0.5
 /** Two measurements of one tone agree if the smaller is at least this fraction of the larger. */
 const MIN_AMPLITUDE_RATIO = 0.65
+/** Within this distance of the Nyquist frequency, a fade of the tone can fill most of a window. */
+const FADING_MARGIN_HZ = 0.2
 
 type Difference = Omit<WindowSample, 'mag'>
 
@@ -75,11 +80,25 @@ function computeAliasOverlap(
     differences: readonly Difference[],
     frequencyHz: number,
 ): number {
-    const unitVectors = differences.map(({ t }) => ({ t, x: 1, y: 0, z: 0 }))
-    return (
-        computeFourierMagnitude(unitVectors, 2 * frequencyHz) /
-        differences.length
-    )
+    const timesMs = differences.map(({ t }) => t)
+    const weights = timesMs.map(() => 1 / timesMs.length)
+    return computeFourierMagnitude(timesMs, weights, 2 * frequencyHz)
+}
+
+/** Returns true if `predicate` holds for at least half of `values`. It stops as soon as that is decided. */
+function isTrueForHalf(
+    values: readonly number[],
+    predicate: (value: number) => boolean,
+): boolean {
+    let trueCount = 0
+    let falseCount = 0
+    for (const value of values) {
+        if (predicate(value)) trueCount += 1
+        else falseCount += 1
+        if (trueCount >= values.length / 2) return true
+        if (falseCount > values.length / 2) break
+    }
+    return false
 }
 
 function measureTone(
@@ -91,7 +110,7 @@ function measureTone(
         const differenceGain =
             2 * Math.abs(Math.sin((Math.PI * hz) / sampleRateHz))
         return (
-            (2 * computeFourierMagnitude(differences, hz)) /
+            (2 * computeVectorFourierMagnitude(differences, hz)) /
             (differences.length * differenceGain)
         )
     }
@@ -106,15 +125,16 @@ function measureTone(
         return { amplitudeUt: 0, isAboveNoise: false }
     }
 
-    const noiseUt =
-        median(NOISE_OFFSETS_HZ, (offsetHz) =>
-            computeAmplitudeUt(frequencyHz + offsetHz),
-        ) ?? 0
     const overlap = computeAliasOverlap(differences, frequencyHz)
     const minRatio = MIN_POWER_RATIO * (1 + NYQUIST_RATIO_INCREASE * overlap)
+    const maxNoiseUt = amplitudeUt / Math.sqrt(minRatio)
     return {
         amplitudeUt: amplitudeUt / (1 + overlap),
-        isAboveNoise: amplitudeUt ** 2 > minRatio * noiseUt ** 2,
+        isAboveNoise: isTrueForHalf(
+            NOISE_OFFSETS_HZ,
+            (offsetHz) =>
+                computeAmplitudeUt(frequencyHz + offsetHz) < maxNoiseUt,
+        ),
     }
 }
 
@@ -141,30 +161,49 @@ function isCableTone(
     )
 }
 
-/** Returns the peak amplitude of a 50 or 60 Hz tone in the field vector, or 0 if there is none. */
-export function measureMainsToneUt(
+function measureCableUt(
     window: SampleWindow,
+    frequencyHz: number,
     wasDetected: boolean,
 ): number {
     const differences = computeDifferences(window.samples)
     const undisturbedDifferences = differences.filter(
         ({ isDisturbed }) => !isDisturbed,
     )
+    const tone = measureTone(undisturbedDifferences, frequencyHz, window)
+    if (tone.amplitudeUt === 0) return 0
+
     const hasVibration = undisturbedDifferences.length < differences.length
+    const isDetected = hasVibration
+        ? isCableTone(
+              tone,
+              measureTone(differences, frequencyHz, window),
+              wasDetected,
+          )
+        : tone.isAboveNoise
+    return isDetected ? tone.amplitudeUt : 0
+}
 
-    function measureAmplitudeUt(frequencyHz: number): number {
-        if (!isObservable(frequencyHz, window.sampleRateHz)) return 0
-        const tone = measureTone(undisturbedDifferences, frequencyHz, window)
-        if (tone.amplitudeUt === 0) return 0
-        const isDetected = hasVibration
-            ? isCableTone(
-                  tone,
-                  measureTone(differences, frequencyHz, window),
-                  wasDetected,
-              )
-            : tone.isAboveNoise
-        return isDetected ? tone.amplitudeUt : 0
-    }
-
-    return Math.max(...MAINS_FREQUENCIES_HZ.map(measureAmplitudeUt))
+/** Returns the peak amplitude of a 50 or 60 Hz tone in the field vector, or 0 if there is none. */
+export function measureMainsToneUt(
+    window: SampleWindow,
+    wasDetected: boolean,
+): number {
+    const { samples, sampleRateHz } = window
+    const amplitudesUt = MAINS_FREQUENCIES_HZ.filter((hz) =>
+        isObservable(hz, sampleRateHz),
+    ).map((hz) => {
+        const amplitudeUt = measureCableUt(window, hz, wasDetected)
+        const canFade =
+            sampleRateHz / 2 - computeAliasHz(hz, sampleRateHz) <
+            FADING_MARGIN_HZ
+        if (amplitudeUt > 0 || !canFade) return amplitudeUt
+        // The tone reverses its sign at a fade, so the two halves of the window cancel.
+        return measureCableUt(
+            { sampleRateHz, samples: samples.slice(samples.length / 2) },
+            hz,
+            wasDetected,
+        )
+    })
+    return Math.max(0, ...amplitudesUt)
 }

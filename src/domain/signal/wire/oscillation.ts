@@ -46,14 +46,13 @@ function computeExplainedFraction(
     const magnitudes = samples.map(({ mag }) => mag)
     const mean = computeMean(magnitudes)
     const variance = computeVariance(magnitudes)
-    const deviations = samples.map(({ t, mag }) => ({
-        t,
-        x: mag - mean,
-        y: 0,
-        z: 0,
-    }))
+    const timesMs = samples.map(({ t }) => t)
+    const deviations = magnitudes.map((magnitude) => magnitude - mean)
     const computeFraction = (hz: number): number =>
-        (2 * (computeFourierMagnitude(deviations, hz) / samples.length) ** 2) /
+        (2 *
+            (computeFourierMagnitude(timesMs, deviations, hz) /
+                samples.length) **
+                2) /
         variance
 
     // A sine crosses its mean twice per cycle, so the crossing count is an upper bound for the search.

@@ -1,4 +1,3 @@
-import { median, pairs } from 'd3-array'
 import type { Sample } from '../sample'
 import { computeMean } from '../statistics'
 
@@ -7,8 +6,13 @@ const MAX_INTERVAL_RATIO = 1.75
 
 /** Returns the sensor's rate, unaffected by jitter and lost samples. Needs at least 2 `samples`. */
 export function measureSampleRateHz(samples: readonly Sample[]): number {
-    const intervalsMs = pairs(samples, (a, b) => b.t - a.t)
-    const maxIntervalMs = MAX_INTERVAL_RATIO * (median(intervalsMs) ?? 0)
+    const intervalsMs = samples
+        .slice(1)
+        .map(({ t }, index) => t - samples[index].t)
+    const medianMs = new Float64Array(intervalsMs).sort()[
+        Math.floor(intervalsMs.length / 2)
+    ]
+    const maxIntervalMs = MAX_INTERVAL_RATIO * medianMs
     return (
         1000 /
         computeMean(
@@ -28,10 +32,27 @@ export function computeAliasHz(
 }
 
 /**
- * Returns the magnitude of the Fourier sum of `vectors` at `frequencyHz`, over the three axes. It
- * uses each timestamp, so the spacing may be uneven. A sine gives amplitude · `vectors.length` / 2.
+ * Returns the magnitude of the Fourier sum of `values` at `frequencyHz`. The spacing of `timesMs`
+ * may be uneven. A sine gives amplitude · `values.length` / 2.
  */
 export function computeFourierMagnitude(
+    timesMs: readonly number[],
+    values: readonly number[],
+    frequencyHz: number,
+): number {
+    const radiansPerMs = (2 * Math.PI * frequencyHz) / 1000
+    let real = 0
+    let imaginary = 0
+    for (let index = 0; index < values.length; index++) {
+        const phase = radiansPerMs * timesMs[index]
+        real += values[index] * Math.cos(phase)
+        imaginary += values[index] * Math.sin(phase)
+    }
+    return Math.hypot(real, imaginary)
+}
+
+/** Combines `computeFourierMagnitude` of the three axes in one pass, which saves two thirds of the trigonometry. */
+export function computeVectorFourierMagnitude(
     vectors: readonly Omit<Sample, 'mag'>[],
     frequencyHz: number,
 ): number {
@@ -43,8 +64,9 @@ export function computeFourierMagnitude(
     let imaginaryY = 0
     let imaginaryZ = 0
     for (const { t, x, y, z } of vectors) {
-        const cosine = Math.cos(radiansPerMs * t)
-        const sine = Math.sin(radiansPerMs * t)
+        const phase = radiansPerMs * t
+        const cosine = Math.cos(phase)
+        const sine = Math.sin(phase)
         realX += x * cosine
         realY += y * cosine
         realZ += z * cosine

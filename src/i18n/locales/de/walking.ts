@@ -21,7 +21,7 @@ export const walking: typeof english = {
     stepLengthHint: 'Miss zehn Schritte und teile durch zehn.',
     start: 'Losgehen',
     outline: 'Bisheriger Grundriss. Markierte Ecken: {{cornerCount}}',
-    figures: { corners: 'Ecken', steps: 'Schritte', wall: 'Diese Wand' },
+    figures: { steps: 'Schritte', wall: 'Diese Wand' },
     hints: {
         walk: 'Geh zur nächsten Ecke und markiere sie.',
         finish: 'Wieder an der ersten Ecke? Tippe auf „Fertig“.',
@@ -31,10 +31,11 @@ export const walking: typeof english = {
     markCorner: 'Ecke markieren',
     restart: 'Neustart',
     finish: 'Fertig',
-    stalled: 'Die Sensoren liefern keine Werte. Schritte werden nicht gezählt.',
+    stalled:
+        'Die Sensoren liefern keine Werte. Schritte werden nicht gezählt. Warte kurz oder gib die Maße ein.',
     unavailable: {
         title: 'Diesem Gerät fehlen die Sensoren',
         description:
-            'Zum Ablaufen braucht es Kompass und Bewegungssensor. Gib stattdessen die Längen ein.',
+            'Zum Ablaufen braucht es Kompass und Bewegungssensor. Wähle oben „Maße eingeben“.',
     },
 }

@@ -19,7 +19,7 @@ export const walking = {
     stepLengthHint: 'Measure ten of your steps and divide by ten.',
     start: 'Start walking',
     outline: 'Outline so far. Corners marked: {{cornerCount}}',
-    figures: { corners: 'Corners', steps: 'Steps', wall: 'This wall' },
+    figures: { steps: 'Steps', wall: 'This wall' },
     hints: {
         walk: 'Walk to the next corner and mark it.',
         finish: 'Back at the first corner? Tap Finish.',
@@ -29,7 +29,8 @@ export const walking = {
     markCorner: 'Mark corner',
     restart: 'Start over',
     finish: 'Finish',
-    stalled: 'No readings from the sensors. Steps are not being counted.',
+    stalled:
+        'No readings from the sensors. Steps are not being counted. Wait a moment, or type the lengths instead.',
     unavailable: {
         title: 'This device has no motion sensors',
         description:
