@@ -4,7 +4,7 @@ import type { ImageService, JpegOptions } from '../src/services/images'
 /** The size that the fake assumes for a source image, which it does not decode. */
 const SOURCE_SIZE = { width: 1200, height: 1600 }
 
-export interface FakeImages extends ImageService {
+interface FakeImages extends ImageService {
     requests: JpegOptions[]
 }
 

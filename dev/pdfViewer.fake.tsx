@@ -6,7 +6,7 @@ import {
     type FunctionComponent,
     type ReactNode,
 } from 'react'
-import { Text } from 'react-native'
+import { Text, View } from 'react-native'
 import type { PdfViewerProps } from '../src/services/pdfViewer'
 import { createControl, type Control } from './control'
 
@@ -34,7 +34,7 @@ export function createFakePdfViewer(
         if (response === 'fails') {
             return <UriViewer {...props} onLoad={props.onError} />
         }
-        return response === 'ok' ? <Viewer {...props} /> : null
+        return response === 'ok' ? <Viewer {...props} /> : <View />
     }
 
     return Object.assign(ControlledViewer, { controls: { pdfViewerResponse } })

@@ -24,7 +24,7 @@ const COLUMNS = [
     { name: 'time', widthPx: 138 },
 ] as const
 
-/** What all rows share. Translating the labels once saves a sixth of a long report's time. */
+/** What all rows share, so that each label is translated once. */
 interface TableContext extends Localization {
     walls: Wall[]
     bandLabels: Record<Band, string>

@@ -9,7 +9,7 @@ const MAX_COLUMN_WIDTH_CM = 4.001
 const CAUTION_BAND_HALF_WIDTH_CM = 15
 
 /** Metal points with typed positions at the same distance from the left corner. */
-export interface Column {
+interface Column {
     offsetCm: number
     pointCount: number
 }

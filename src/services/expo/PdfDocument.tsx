@@ -21,6 +21,7 @@ import { PdfPage } from './PdfPage'
 interface Props {
     /** Returns the PDF's bytes. A DOM component's props must be JSON, hence Base64. */
     readonly readBase64: () => Promise<string>
+    /** Must need no JSON escapes: Android injects the initial props inside a template literal. */
     readonly imageLabel: string
     readonly onLoad: () => void
     readonly onError: () => void
