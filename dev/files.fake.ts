@@ -8,7 +8,7 @@ export interface FakeFile {
 }
 
 /** Assigns URIs to the fake's files and persists them. A path is `directory/fileName`. */
-export interface FileBackend {
+interface FileBackend {
     loadFiles(): Promise<[path: string, file: FakeFile][]>
     saveFile(path: string, bytes: Uint8Array): Promise<string>
     deleteFile(path: string, uri: string): Promise<void>

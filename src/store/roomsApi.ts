@@ -157,7 +157,6 @@ export const {
     useSaveCameraSpotsMutation,
     useUpdatePointMutation,
     useDeletePointMutation,
-    useDeleteAllDataMutation,
     useGetStorageTotalsQuery,
     useCreateBackupMutation,
     usePlanRestoreMutation,

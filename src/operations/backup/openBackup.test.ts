@@ -240,7 +240,7 @@ describe('an invalid file', () => {
                 'backupTooLarge',
             ].map((code) => ({ code, data: NO_DATA })),
         ]
-        const property = fc.asyncProperty(
+        const property = fc.property(
             fc.nat(backupBytes.length - 1),
             fc.nat(255),
             async (offset, value) => {

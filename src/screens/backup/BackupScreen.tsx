@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { FeatureRow } from '../../components/FeatureRow'
 import { Screen } from '../../components/Screen'
-import { SecondaryText } from '../../components/SecondaryText'
 import { CreateBackupPanel } from './CreateBackupPanel'
 import { RestorePanel } from './RestorePanel'
 
@@ -12,13 +12,24 @@ export function BackupScreen(): ReactNode {
         <Screen isScrollable title={t('backup.title')}>
             <CreateBackupPanel />
             <RestorePanel />
-            <SecondaryText style={styles.note}>
-                {t('backup.privacyNote')}
-            </SecondaryText>
+            <View style={styles.notes}>
+                <FeatureRow
+                    icon="cloud-off-outline"
+                    tone="neutral"
+                    title={t('backup.localNote.title')}
+                    description={t('backup.localNote.description')}
+                />
+                <FeatureRow
+                    icon="eye-outline"
+                    tone="neutral"
+                    title={t('backup.privacyNote.title')}
+                    description={t('backup.privacyNote.description')}
+                />
+            </View>
         </Screen>
     )
 }
 
 const styles = StyleSheet.create({
-    note: { paddingHorizontal: 16 },
+    notes: { gap: 16, paddingTop: 8, paddingHorizontal: 16 },
 })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ProgressBar, Text } from 'react-native-paper'
 import { AppDialog } from '../../components/AppDialog'
+import { useAppTheme } from '../../theme/theme'
 import { TABULAR_FIGURES } from '../../theme/typography'
 import type { RunningTask } from './useProgressTask'
 
@@ -12,6 +13,7 @@ interface Props {
 
 export function ProgressDialog({ task }: Props): ReactNode {
     const { t } = useTranslation()
+    const { colors } = useAppTheme()
     const title = t(`backup.progress.${task.name}`)
 
     return (
@@ -27,7 +29,10 @@ export function ProgressDialog({ task }: Props): ReactNode {
                     <ProgressBar
                         aria-label={title}
                         progress={task.fraction}
-                        style={styles.bar}
+                        style={[
+                            styles.bar,
+                            { backgroundColor: colors.outlineVariant },
+                        ]}
                     />
                 </View>
                 <Text variant="labelLarge" style={styles.percent}>

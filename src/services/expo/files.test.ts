@@ -12,6 +12,11 @@ describe('createFileService', () => {
         )
     })
 
+    it('lists file names without their directory', async () => {
+        await files.writeFile('snapshots', 'wall.jpg', 'photo')
+        expect(await files.listFileNames('snapshots')).toEqual(['wall.jpg'])
+    })
+
     it('lists no names in a directory that does not exist', async () => {
         await files.deleteTemporaryFiles()
         expect(await files.listFileNames('temporary')).toEqual([])

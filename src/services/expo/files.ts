@@ -64,13 +64,9 @@ export function createFileService(): FileService {
     return {
         getUri: (directory, fileName) =>
             new File(getDirectory(directory), fileName).uri,
+        // list() would create a native object and parse two URLs for each file.
         listFileNames: (directory) =>
-            runAsPromise(() => {
-                const parent = getDirectory(directory)
-                return parent.exists
-                    ? parent.list().map((entry) => entry.name)
-                    : []
-            }),
+            runAsPromise(() => getDirectory(directory).info().files ?? []),
         getSize: (uri) =>
             runAsPromise(() => {
                 const file = new File(uri)

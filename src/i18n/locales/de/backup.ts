@@ -2,8 +2,16 @@ import type { backup as english } from '../en/backup'
 
 export const backup: typeof english = {
     title: 'Backup',
-    privacyNote:
-        'Deine Räume gibt es nur auf diesem Handy, und sein Cloud-Backup lässt sie aus. Nimm diese Datei mit, wenn du das Handy wechselst. Sie ist nicht verschlüsselt, bewahre sie also privat auf.',
+    localNote: {
+        title: 'Nur auf diesem Handy',
+        description:
+            'Das Cloud-Backup deines Handys lässt deine Räume aus. Auf ein neues Handy kommen sie mit einer Backup-Datei.',
+    },
+    privacyNote: {
+        title: 'Bewahre die Datei privat auf',
+        description:
+            'Sie ist nicht verschlüsselt. Wer sie hat, kann deine Notizen und Fotos sehen.',
+    },
     totals: { rooms: 'Räume', points: 'Punkte', photos: 'Fotos' },
     create: {
         title: 'Sichern',
@@ -28,15 +36,15 @@ export const backup: typeof english = {
     progress: {
         creating: 'Backup wird erstellt',
         checking: 'Backup wird geprüft',
-        restoring: 'Räume werden wiederhergestellt',
+        restoring: 'Backup wird eingespielt',
         percent: '{{percent}}\u00a0%',
         hint: 'Lass Wallgauss geöffnet.',
     },
     plan: {
-        title: 'Dieses Backup wiederherstellen?',
+        title: 'Backup einspielen?',
         emptyTitle: 'Nichts Neues im Backup',
         date: 'Backup vom {{date}}',
-        confirm: 'Wiederherstellen',
+        confirm: 'Einspielen',
         add_one: '{{count}} Raum wird hinzugefügt',
         add_other: '{{count}} Räume werden hinzugefügt',
         replace_one: '{{count}} Raum wird durch seine neuere Version ersetzt',
@@ -55,8 +63,8 @@ export const backup: typeof english = {
             'Beim Ersetzen werden {{count, number}} Punkte gelöscht, die nicht im Backup sind.',
     },
     errors: {
-        create: 'Backup fehlgeschlagen',
-        restore: 'Wiederherstellen fehlgeschlagen',
+        create: 'Backup nicht erstellt',
+        restore: 'Backup nicht eingespielt',
         unchanged: 'Deine Räume wurden nicht verändert.',
         export: 'Das Backup ließ sich dort nicht speichern oder teilen. Versuche einen anderen Ordner oder eine andere App.',
         pick: 'Die Datei ließ sich nicht öffnen. Liegt sie in einer Cloud, lade sie zuerst herunter. Prüfe, ob der Speicher des Handys voll ist.',

@@ -1,7 +1,15 @@
 export const backup = {
     title: 'Back up and restore',
-    privacyNote:
-        'Your rooms exist only on this phone, and its cloud backup leaves them out. To move to a new phone, take this file with you. It is not encrypted, so keep it somewhere private.',
+    localNote: {
+        title: 'Only on this phone',
+        description:
+            'Your phone’s cloud backup leaves your rooms out. To move them to a new phone, use a backup file.',
+    },
+    privacyNote: {
+        title: 'Keep the file private',
+        description:
+            'It is not encrypted. Anyone who has it can see your notes and photos.',
+    },
     totals: { rooms: 'Rooms', points: 'Points', photos: 'Photos' },
     create: {
         title: 'Back up',
@@ -16,7 +24,7 @@ export const backup = {
     restore: {
         title: 'Restore',
         description:
-            'You see what will change first. A room that is newer on this phone is never overwritten.',
+            'First you see what will change. A room that is newer on this phone is never overwritten.',
         choose: 'Choose backup file',
         sizeLimit: 'Zip files of up to {{gigabytes, number}} GB',
         restored_one: '{{count}} room restored',
