@@ -5,7 +5,7 @@ import type {
 } from '../src/services/audio'
 import { createControl, type Control } from './control'
 
-export interface FakeAudio extends AudioService {
+interface FakeAudio extends AudioService {
     readonly controls: { audioPlayback: Control<'works' | 'fails'> }
     /** The beeps that played, with the `Date.now()` of each request. */
     readonly beeps: { pitchHz: number; requestedAtMs: number }[]

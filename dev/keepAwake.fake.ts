@@ -1,6 +1,6 @@
 import type { KeepAwakeService } from '../src/services/keepAwake'
 
-export interface FakeKeepAwake extends KeepAwakeService {
+interface FakeKeepAwake extends KeepAwakeService {
     getLockCount(): number
 }
 

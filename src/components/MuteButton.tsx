@@ -16,20 +16,22 @@ export function MuteButton({ isTonal }: Props): ReactNode {
     const { colors } = useAppTheme()
     const dispatch = useAppDispatch()
     const isMuted = useAppSelector((state) => state.session.isMuted)
-    const stateProps = isMuted
-        ? {
-              icon: 'volume-off',
-              label: t('scan.unmute'),
-              iconColor: colors.onErrorContainer,
-              containerColor: colors.errorContainer,
-          }
-        : { icon: 'volume-high', label: t('scan.mute') }
+    const tonalColors = {
+        iconColor: colors.onSecondaryContainer,
+        containerColor: colors.secondaryContainer,
+    }
+    const mutedColors = {
+        iconColor: colors.onErrorContainer,
+        containerColor: colors.errorContainer,
+    }
 
     return (
         <IconAction
-            mode={isTonal ? 'contained-tonal' : undefined}
+            icon={isMuted ? 'volume-off' : 'volume-high'}
+            label={t(isMuted ? 'scan.unmute' : 'scan.mute')}
             onPress={() => dispatch(toggleMute())}
-            {...stateProps}
+            {...(isTonal && tonalColors)}
+            {...(isMuted && mutedColors)}
         />
     )
 }

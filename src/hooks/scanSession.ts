@@ -19,7 +19,7 @@ export const READOUT_INTERVAL_MS = 125
 /** Without a new reading for this long, the last one is no longer shown. */
 export const READING_TIMEOUT_MS = 500
 
-export type SensorFault = 'stalled' | 'saturated'
+type SensorFault = 'stalled' | 'saturated'
 export type ScanFeedback = FeedbackEvent | { type: 'peak' }
 
 /** What a screen derives from one reading. */
