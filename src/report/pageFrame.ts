@@ -40,7 +40,7 @@ export function createHeaderBlock(
         t('report.documentTitle'),
         formatters.formatDate(date),
         formatters.formatArea(computeAreaCm2(corners), room),
-        t('map.pointCount', { count: points.length }),
+        t('rooms.pointCount', { count: points.length }),
     ].join(' · ')
     const heightPx = title.heightPx + SUBTITLE_HEIGHT_PX
 
