@@ -3,8 +3,8 @@ import { createScrew } from './sources'
 import type { WallOptions } from './wallSimulator'
 
 const FAINT_SCREWS = [
-    createScrew({ xCm: 12, amplitudeUt: 2.4 }),
-    createScrew({ xCm: 36, amplitudeUt: 3.2 }),
+    createScrew({ xCm: 12, depthCm: 2, amplitudeUt: 2.4 }),
+    createScrew({ xCm: 36, depthCm: 2, amplitudeUt: 3.2 }),
 ]
 
 const SWEEP_WAYPOINTS = [

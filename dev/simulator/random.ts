@@ -2,6 +2,8 @@ import { randomLcg, randomNormal } from 'd3-random'
 import type { Vector3 } from '../../src/domain/signal/vector'
 
 const SINE_COUNT = 6
+/** Jest's sandbox makes each lookup of the global `Math` slow, and a sample needs 42 sines. */
+const { sin } = Math
 
 export interface Random {
     drawUniform(min: number, max: number): number
@@ -41,7 +43,7 @@ export function createBandLimitedNoise(
     return (argument) =>
         sines.reduce(
             (sum, { angularFrequency, phase }) =>
-                sum + amplitude * Math.sin(angularFrequency * argument + phase),
+                sum + amplitude * sin(angularFrequency * argument + phase),
             0,
         )
 }

@@ -8,10 +8,7 @@ import {
     type LayoutChangeEvent,
 } from 'react-native'
 import type { DerivedValue } from 'react-native-reanimated'
-import {
-    useSafeAreaFrame,
-    useSafeAreaInsets,
-} from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Settings } from '../domain/settings'
 import { useLayoutSize } from '../hooks/useLayoutSize'
 import { Crosshair } from './Crosshair'
@@ -46,7 +43,7 @@ export function CrosshairScreen({
     footer,
 }: Props): ReactNode {
     const { t } = useTranslation()
-    const { width, height } = useSafeAreaFrame()
+    const { width, height, onLayout } = useLayoutSize()
     const insets = useSafeAreaInsets()
     const content = useLayoutSize()
     const [spacerLayout, setSpacerLayout] = useState({ y: 0, height: 0 })
@@ -70,7 +67,7 @@ export function CrosshairScreen({
     )
 
     return (
-        <View style={styles.fill}>
+        <View onLayout={onLayout} style={styles.fill}>
             <Screen title={t('pinpoint.title')} actions={headerActions}>
                 <View onLayout={content.onLayout} style={styles.fill}>
                     <ScrollView

@@ -60,12 +60,19 @@ export function PinpointFigures({
                     color: colors.primary,
                 }))}
                 markerTimestampsMs={peaks.map(({ timestampMs }) => timestampMs)}
-                style={{ height: Math.round(height * GRAPH_HEIGHT_RATIO) }}
+                style={[
+                    styles.graph,
+                    {
+                        height: Math.round(height * GRAPH_HEIGHT_RATIO),
+                        borderColor: colors.outlineVariant,
+                    },
+                ]}
             />
         </Panel>
     )
 }
 
 const styles = StyleSheet.create({
+    graph: { borderBottomWidth: StyleSheet.hairlineWidth },
     panel: { paddingVertical: 12 },
 })

@@ -115,7 +115,7 @@ export function SensorPositionScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1, overflow: 'hidden' },
+    screen: { flex: 1 },
     actions: { flexDirection: 'row', gap: 8 },
     saveButton: { flex: 1 },
 })

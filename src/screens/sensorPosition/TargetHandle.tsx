@@ -2,8 +2,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import type { CanvasPosition } from '../../domain/geometry/canvasLayout'
+import { useLayoutSize } from '../../hooks/useLayoutSize'
 
 const HANDLE_SIZE = 72
 /** A screen reader's actions, which move the target by about 4 mm. */
@@ -23,7 +23,7 @@ interface Props {
 /** The transparent touch area over the crosshair's target. */
 export function TargetHandle({ position: { x, y }, onMove }: Props): ReactNode {
     const { t } = useTranslation()
-    const { width, height } = useSafeAreaFrame()
+    const { width, height, onLayout } = useLayoutSize()
     const pan = usePanGesture({
         disableReanimated: true,
         minDistance: 0,
@@ -38,27 +38,38 @@ export function TargetHandle({ position: { x, y }, onMove }: Props): ReactNode {
     }
 
     return (
-        <GestureDetector gesture={pan}>
-            <View
-                accessible
-                accessibilityRole="adjustable"
-                aria-label={t('pinpoint.sensorPosition.target')}
-                aria-valuetext={t('pinpoint.sensorPosition.targetValue', {
-                    x: Math.round(100 * x),
-                    y: Math.round(100 * y),
-                })}
-                accessibilityActions={MOVES.map(({ name }) => ({
-                    name,
-                    label: t(`pinpoint.sensorPosition.moves.${name}`),
-                }))}
-                onAccessibilityAction={applyAction}
-                style={[styles.handle, { left: x * width, top: y * height }]}
-            />
-        </GestureDetector>
+        <View onLayout={onLayout} style={styles.overlay}>
+            <GestureDetector gesture={pan}>
+                <View
+                    accessible
+                    accessibilityRole="adjustable"
+                    aria-label={t('pinpoint.sensorPosition.target')}
+                    aria-valuetext={t('pinpoint.sensorPosition.targetValue', {
+                        x: Math.round(100 * x),
+                        y: Math.round(100 * y),
+                    })}
+                    accessibilityActions={MOVES.map(({ name }) => ({
+                        name,
+                        label: t(`pinpoint.sensorPosition.moves.${name}`),
+                    }))}
+                    onAccessibilityAction={applyAction}
+                    style={[
+                        styles.handle,
+                        { left: x * width, top: y * height },
+                    ]}
+                />
+            </GestureDetector>
+        </View>
     )
 }
 
 const styles = StyleSheet.create({
+    overlay: {
+        position: 'absolute',
+        inset: 0,
+        overflow: 'hidden',
+        pointerEvents: 'box-none',
+    },
     handle: {
         position: 'absolute',
         width: HANDLE_SIZE,

@@ -1,4 +1,4 @@
-import { greatest, median, pairs } from 'd3-array'
+import { greatest, median } from 'd3-array'
 import type { Bin } from '../binning'
 import { computeMean } from '../statistics'
 import {
@@ -11,6 +11,8 @@ import {
 /** At rest, the field's spread is at most this multiple of the noise, plus the hand's rocking. */
 const REST_NOISE_FACTOR = 1.3
 const REST_ROCKING_UT = 0.25
+/** Bins 100 ms apart have independent noise, also on a phone that filters or samples at 10 Hz. */
+const NOISE_LAG = 5
 const PEAK_TOLERANCE_MS = 60
 
 /** Returns the median of each axis, which a passing screw barely shifts. */
@@ -39,12 +41,12 @@ export function findPeakChange(
     return greatest(changes, computeMagnitude)
 }
 
-/** Returns the mean error of one bin, estimated from the differences between consecutive bins. */
+/** Returns the mean error of one bin. */
 export function estimateNoiseUt(bins: readonly Bin[]): number {
-    return (
-        computeMean(pairs(bins, (a, b) => computeDistance(a.field, b.field))) /
-        Math.SQRT2
-    )
+    const differencesUt = bins
+        .slice(NOISE_LAG)
+        .map(({ field }, index) => computeDistance(field, bins[index].field))
+    return computeMean(differencesUt) / Math.SQRT2
 }
 
 export function isFieldAtRest(bins: readonly Bin[]): boolean {

@@ -14,8 +14,13 @@ import {
 import { createFieldFilter, type FieldFilter, type Zero } from './fieldFilter'
 import { computeMedianField, findPeakChange } from './fieldWindow'
 
-/** Keeps a faint screw silent until it is passed, because the peak detector skips each vibration. */
-const SEARCH_FULL_SCALE_UT = 25
+const SEARCH_FULL_SCALE_UT = 15
+/**
+ * The level is 0 until it has been at least `ONSET_LEVEL` for `ONSET_DELAY_MS`. The peak detector
+ * skips the samples of each vibration, so an immediate pulse would hide a screw during a sweep.
+ */
+const ONSET_LEVEL = 12
+const ONSET_DELAY_MS = 200
 const MAX_GAP_MS = 1000
 const MIN_SAVED_STRENGTH = 5
 
@@ -39,7 +44,7 @@ export interface PinpointState {
     hasNewPeak: boolean
 }
 
-export type PinpointTracker = (reading: Reading) => PinpointState
+type PinpointTracker = (reading: Reading) => PinpointState
 
 export const ZEROING_STATE: PinpointState = {
     phase: 'zeroing',
@@ -111,6 +116,7 @@ export function createPinpointTracker(): PinpointTracker {
     let filter = createFieldFilter()
     let search: ReturnType<typeof createSearch> | null = null
     let previousMs = 0
+    let belowOnsetAtMs = 0
 
     return (reading) => {
         if (Math.abs(reading.timestampMs - previousMs) > MAX_GAP_MS) {
@@ -120,10 +126,16 @@ export function createPinpointTracker(): PinpointTracker {
         previousMs = reading.timestampMs
 
         const field = filter.addReading(reading)
-        if (search) return search(reading, field)
-        const zero = filter.measureZero()
-        if (zero) search = createSearch(filter, zero)
-        return ZEROING_STATE
+        if (!search) {
+            const zero = filter.measureZero()
+            if (zero) search = createSearch(filter, zero)
+            return ZEROING_STATE
+        }
+        const state = search(reading, field)
+        if (state.level < ONSET_LEVEL) belowOnsetAtMs = reading.timestampMs
+        return reading.timestampMs - belowOnsetAtMs < ONSET_DELAY_MS
+            ? { ...state, level: 0 }
+            : state
     }
 }
 
