@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test'
 export async function getSettledBox(page: Page, testId: string) {
     const locator = page.getByTestId(testId).filter({ visible: true }).last()
     const element = await locator.elementHandle()
-    await element?.waitForElementState('stable')
+    await element.waitForElementState('stable')
     const box = await locator.boundingBox()
     if (!box) throw new Error(`Element with testId ${testId} is not visible`)
     return box

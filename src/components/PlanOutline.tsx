@@ -32,11 +32,11 @@ export function PlanOutline({
                 strokeWidth={5}
                 strokeLinejoin="round"
             />
-            {layout.labels.map(({ wallLabel, text, x, y, rotationDeg }) => (
+            {layout.labels.map(({ wallLabel, text, ...position }) => (
                 <CanvasText
                     key={wallLabel}
                     isBold={wallLabel === highlightedWallLabel}
-                    transform={`translate(${x} ${y}) rotate(${rotationDeg})`}
+                    {...position}
                 >
                     {text}
                 </CanvasText>

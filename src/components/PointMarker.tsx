@@ -58,8 +58,7 @@ export function PointMarker({
             {overlapCount > 0 && (
                 <G transform={`translate(${BADGE_OFFSET} ${BADGE_OFFSET})`}>
                     <Rect
-                        x={-countWidth / 2}
-                        y={1 - BADGE_RADIUS}
+                        transform={`translate(${-countWidth / 2} ${1 - BADGE_RADIUS})`}
                         width={countWidth}
                         height={2 * BADGE_RADIUS}
                         rx={BADGE_RADIUS}

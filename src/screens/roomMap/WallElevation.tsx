@@ -102,8 +102,7 @@ export function WallElevation({
                                 {t('map.walls.unknownHeight')}
                             </CanvasText>
                             <Rect
-                                x={row.x}
-                                y={row.y}
+                                transform={`translate(${row.x} ${row.y})`}
                                 width={row.width}
                                 height={row.height}
                                 rx={8}

@@ -24,8 +24,6 @@ export const map: typeof english = {
         zoomIn: 'Vergrößern',
         zoomOut: 'Ganzen Raum anzeigen',
     },
-    pointCount_one: '{{count}} Punkt',
-    pointCount_other: '{{count}} Punkte',
     summary: {
         area: 'Fläche',
         ceiling: 'Raumhöhe',

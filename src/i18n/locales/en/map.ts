@@ -22,8 +22,6 @@ export const map = {
         zoomIn: 'Zoom in',
         zoomOut: 'Show the whole room',
     },
-    pointCount_one: '{{count}} point',
-    pointCount_other: '{{count}} points',
     summary: {
         area: 'Area',
         ceiling: 'Ceiling',
