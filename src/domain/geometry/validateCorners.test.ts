@@ -1,5 +1,6 @@
+import { point, segment } from '@flatten-js/core'
 import { describe, expect, it } from '@jest/globals'
-import { range } from 'd3-array'
+import { cross, range } from 'd3-array'
 import * as fc from 'fast-check'
 import {
     createCornerFixtures,
@@ -13,6 +14,22 @@ function createRegularPolygon(cornerCount: number) {
     return range(cornerCount).map((index) =>
         translatePosition({ xCm: 0, yCm: 0 }, (360 * index) / cornerCount, 500),
     )
+}
+
+/** The reference implementation. Adjacent segments may share one point, and other segments none. */
+function hasSelfIntersection(coordinates: [number, number][]) {
+    const points = coordinates.map(([x, y]) => point(x, y))
+    const count = points.length
+    const segments = points.map((start, index) =>
+        segment(start, points[(index + 1) % count]),
+    )
+    return cross(range(count), range(count))
+        .filter(([first, second]) => first < second)
+        .some(([first, second]) => {
+            const isAdjacent = [1, count - 1].includes(second - first)
+            const { length } = segments[first].intersect(segments[second])
+            return length > (isAdjacent ? 1 : 0)
+        })
 }
 
 describe('validateCorners', () => {
@@ -126,6 +143,26 @@ describe('validateCorners', () => {
                 },
             ),
             PROPERTY_OPTIONS,
+        )
+    })
+
+    it('agrees with Flatten.js on polygons on a coarse grid', async () => {
+        const coordinateArbitrary = fc.nat(4).map((index) => index * 100)
+        const polygonArbitrary = fc.uniqueArray(
+            fc.tuple(coordinateArbitrary, coordinateArbitrary),
+            { minLength: 3, maxLength: 7, selector: String },
+        )
+        await fc.assert(
+            fc.property(polygonArbitrary, (coordinates) => {
+                const error = validateCorners(
+                    createCornerFixtures(...coordinates),
+                )
+
+                expect(error?.code === 'wallsCross').toBe(
+                    hasSelfIntersection(coordinates),
+                )
+            }),
+            { ...PROPERTY_OPTIONS, numRuns: 2000 },
         )
     })
 })

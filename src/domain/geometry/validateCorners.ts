@@ -1,4 +1,3 @@
-import { segment, type Segment } from '@flatten-js/core'
 import { MAX_CORNER_COUNT, type PlanPosition } from '../room'
 import {
     computeBoundingBox,
@@ -39,19 +38,22 @@ function hasCornerContact(wall: PlanWall, other: PlanWall): boolean {
     )
 }
 
-function createSegment({ start, end }: PlanWall): Segment {
-    return segment(start.xCm, start.yCm, end.xCm, end.yCm)
+/** Returns true if the corners of `other` are strictly on opposite sides of the line through `wall`. */
+function hasCornersOnBothSides(wall: PlanWall, other: PlanWall): boolean {
+    const { start, end } = wall
+    const computeCrossProduct = ({ xCm, yCm }: PlanPosition): number =>
+        (end.xCm - start.xCm) * (yCm - start.yCm) -
+        (end.yCm - start.yCm) * (xCm - start.xCm)
+    return computeCrossProduct(other.start) * computeCrossProduct(other.end) < 0
 }
 
-/** Returns true if the walls cross, touch or overlap, other than at a corner that they share. */
+/** Returns true if the walls cross, touch or overlap, except at a corner that they share. */
 function hasIntersection(first: PlanWall, second: PlanWall): boolean {
-    if (hasCornerContact(first, second) || hasCornerContact(second, first)) {
-        return true
-    }
-    const isAdjacent = first.end === second.start || first.start === second.end
     return (
-        !isAdjacent &&
-        createSegment(first).intersect(createSegment(second)).length > 0
+        hasCornerContact(first, second) ||
+        hasCornerContact(second, first) ||
+        (hasCornersOnBothSides(first, second) &&
+            hasCornersOnBothSides(second, first))
     )
 }
 
