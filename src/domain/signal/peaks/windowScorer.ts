@@ -10,7 +10,7 @@ import {
 import type { WindowShape } from './windowShapes'
 
 /** A score is a squared signal-to-noise ratio. */
-const MIN_SCORE = 17.5
+const MIN_SCORE = 17
 const ROCKING_STD_UT = 0.2
 /** The twist axis is the least predictable, and a screw seldom peaks along it. */
 const TWIST_WEIGHT = 0.6

@@ -12,18 +12,11 @@ export interface WindowShape {
 /** From a fast pass over a screw's head to a slow pass beside it. `afterLength` sets the delay. */
 export const WINDOW_SHAPES: readonly WindowShape[] = [
     {
-        beforeLength: 12,
-        centerLength: 3,
-        afterLength: 9,
-        driftStdUt: 0.08,
-        twistStdUt: 0.24,
-    },
-    {
-        beforeLength: 20,
+        beforeLength: 15,
         centerLength: 5,
-        afterLength: 13,
+        afterLength: 10,
         driftStdUt: 0.08,
-        twistStdUt: 0.3,
+        twistStdUt: 0.28,
     },
     {
         beforeLength: 28,
