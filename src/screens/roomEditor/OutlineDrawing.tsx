@@ -102,7 +102,9 @@ export function OutlineDrawing({
                 {labels.map(({ wallLabel, text, x, y, rotationDeg }) => (
                     <CanvasText
                         key={wallLabel}
-                        transform={`translate(${x} ${y}) rotate(${rotationDeg})`}
+                        x={x}
+                        y={y}
+                        rotationDeg={rotationDeg}
                     >
                         {text}
                     </CanvasText>
