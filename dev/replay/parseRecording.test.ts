@@ -64,6 +64,7 @@ describe('parseRecording', () => {
             'line 4: y_ut must be a number, got "abc"',
         ],
         [`${HEADER}\n0,1,2,3\n10,1,2`, 'line 3: z_ut must be a number, got ""'],
+        [`${HEADER}\n#N/A,1,2,3`, 'line 2: t_ms must be a number, got "#N/A"'],
         [`${HEADER}\n0,1,5,2,5,3,5`, 'line 2: expected 4 values, got 7'],
         [
             `${HEADER}\n0,1,2,3\n0.01,1,2,3`,

@@ -28,7 +28,7 @@ interface Row {
     cells: string[]
 }
 
-/** Returns the rows that are not blank, split at the delimiter of the header. */
+/** Returns the rows that are neither blank nor a comment, split at the delimiter of the header. */
 function parseRows(csvText: string): Row[] {
     const headerLine = csvText
         .split(/[\r\n]/)
@@ -43,7 +43,7 @@ function parseRows(csvText: string): Row[] {
         }))
         .filter(
             ({ cells }) =>
-                cells.some((cell) => cell !== '') && !cells[0].startsWith('#'),
+                cells.some((cell) => cell !== '') && !cells[0].startsWith('# '),
         )
 }
 

@@ -102,13 +102,13 @@ describe('without square corners', () => {
 })
 
 describe('any walk', () => {
-    it('gives finite corners', () => {
+    it('gives finite corners', async () => {
         const wall = fc.record({
             headingDeg: fc.integer({ min: 0, max: 359 }),
             lengthCm: fc.integer({ min: 30, max: 5000 }),
         })
 
-        fc.assert(
+        await fc.assert(
             fc.property(
                 fc.array(wall, { minLength: 3 }),
                 fc.boolean(),

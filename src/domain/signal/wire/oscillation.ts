@@ -16,6 +16,8 @@ const MAX_FREQUENCY_HZ = 25.5
 const COARSE_STEP_HZ = 0.75
 const FINE_OFFSETS_HZ = [-0.3, -0.15, 0, 0.15, 0.3]
 const MIN_EXPLAINED_FRACTION = 0.7
+/** The most mean crossings that the unexplained 30% of the variance can add. */
+const MAX_NOISE_CROSSINGS_PER_SAMPLE = 0.3
 /** The accepted probability that white noise fits a sine of one given frequency. */
 const FALSE_ALARM_PROBABILITY = 1e-4
 
@@ -38,6 +40,26 @@ export function measureFluctuationUt(
     return isFluctuating ? amplitudeUt : 0
 }
 
+/** A sine crosses its mean twice per cycle. Noise adds crossings, and excluded samples hide up to half of them. */
+function listCandidateFrequenciesHz(
+    magnitudes: readonly number[],
+    sampleRateHz: number,
+): number[] {
+    const crossingCount = countMeanCrossings(magnitudes)
+    const minCycleCount =
+        (crossingCount - MAX_NOISE_CROSSINGS_PER_SAMPLE * magnitudes.length) / 2
+    const maxHz = Math.min(
+        MAX_FREQUENCY_HZ,
+        (sampleRateHz - COARSE_STEP_HZ) / 2,
+        crossingCount,
+    )
+    return range(
+        Math.max(MIN_FREQUENCY_HZ, minCycleCount),
+        maxHz,
+        COARSE_STEP_HZ,
+    )
+}
+
 /** Returns the largest fraction of the magnitude's variance that one frequency explains. */
 function computeExplainedFraction(
     samples: readonly Sample[],
@@ -55,20 +77,14 @@ function computeExplainedFraction(
                 2) /
         variance
 
-    // A sine crosses its mean twice per cycle, so the crossing count is an upper bound for the search.
-    const maxHz = Math.min(
-        MAX_FREQUENCY_HZ,
-        (sampleRateHz - COARSE_STEP_HZ) / 2,
-        countMeanCrossings(magnitudes),
-    )
     const coarseHz = greatest(
-        range(MIN_FREQUENCY_HZ, maxHz, COARSE_STEP_HZ),
+        listCandidateFrequenciesHz(magnitudes, sampleRateHz),
         computeFraction,
     )
     if (coarseHz === undefined) return 0
     return Math.max(
         ...FINE_OFFSETS_HZ.map((offsetHz) =>
-            computeFraction(coarseHz + offsetHz),
+            computeFraction(Math.max(coarseHz + offsetHz, MIN_FREQUENCY_HZ)),
         ),
     )
 }

@@ -86,6 +86,15 @@ describe('mains tone', () => {
         expect(computeFlaggedFraction(runPipeline(samples))).toBe(1)
     })
 
+    it('flags a tone within 1 s when it starts in a fade', () => {
+        // At 100 samples a second, this tone is sampled at its zero crossings around 300 ms.
+        const getOffsetUt = (t: number) => createSine(1.5, 49.93)(t - 305)
+
+        expect(
+            getLastReading({ durationMs: 1000, getOffsetUt }).wire.pulsing,
+        ).toBe(true)
+    })
+
     it('sets pulsing in Metal mode too', () => {
         expect(
             getLastReading({
