@@ -12,6 +12,7 @@ import type {
     CanvasPosition,
     CanvasSize,
 } from '../domain/geometry/canvasLayout'
+import { TOUCH_RADIUS } from '../domain/geometry/markerLayout'
 import { computeRenderRect } from '../domain/geometry/zoomLayout'
 import type { Zoom } from '../hooks/useZoom'
 
@@ -41,6 +42,7 @@ export function ZoomableCanvas({
 
     const tap = useTapGesture({
         testID: 'plan-tap',
+        maxDistance: TOUCH_RADIUS,
         onActivate: (event) => {
             'worklet'
             const live = liveTransform.get()

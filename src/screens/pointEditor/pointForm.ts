@@ -14,7 +14,7 @@ export const FLOOR_SURFACE_ID = '(floor)'
 export type PositionSource = ScanPoint['positionSource']
 export type LengthFieldName = 'offset' | 'fromWest' | 'fromNorth' | 'height'
 
-export interface LengthInput {
+interface LengthInput {
     text: string
     /** The value that `text` shows rounded, until the user edits `text`. */
     unroundedCm: number | null
