@@ -32,5 +32,7 @@ beforeEach(() => {
 })
 
 afterEach(() => {
+    // renderRouter starts its fake clock at Date.now(), which would carry a test's time into the next.
+    jest.useRealTimers()
     expect(consoleMessages).toEqual([])
 })
