@@ -2,7 +2,7 @@ import { range } from 'd3-array'
 import { createSignalPipeline, type Reading } from '../domain/signal/pipeline'
 import { createSample, type Sample } from '../domain/signal/sample'
 
-export const BASELINE = { baselineMag: 48, noiseStd: 0.5 }
+const BASELINE = { baselineMag: 48, noiseStd: 0.5 }
 
 interface SampleOptions {
     durationMs: number

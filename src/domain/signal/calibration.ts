@@ -4,7 +4,7 @@ import { computeMean, computeVariance } from './statistics'
 
 export const CALIBRATION_DURATION_MS = 5000
 export const MAX_NOISE_STD_UT = 3
-export const MAX_CALIBRATION_AGE_MS = 30 * 60 * 1000
+const MAX_CALIBRATION_AGE_MS = 30 * 60 * 1000
 const MIN_NOISE_STD_UT = 0.1
 const MIN_SAMPLE_COUNT = 20
 const MIN_SAMPLED_DURATION_MS = 2000

@@ -15,8 +15,8 @@ import type { PlanPosition } from '../../domain/room'
 import { useLayoutSize } from '../../hooks/useLayoutSize'
 import { useAppTheme } from '../../theme/theme'
 
-const PADDING = 32
-const MIN_DRAWING_HEIGHT = 130
+const MAX_PADDING = 40
+const MIN_DRAWING_HEIGHT = 90
 /** The view covers at least this distance, so that the first steps visibly lengthen the line. */
 const MIN_EXTENT_CM = 300
 
@@ -47,7 +47,7 @@ export function WalkOutline({
     const projection = fitPlan(
         [...positions, ...computeMinExtent(positions)],
         { width, height },
-        PADDING,
+        Math.min(MAX_PADDING, height / 5),
     )
     const points = positions.map((position) =>
         projectPosition(projection, position),
