@@ -55,6 +55,13 @@ describe('hasPremium', () => {
         ).toBe(true)
     })
 
+    it.each([
+        [true, '2027-01-07T12:00:00.000Z'],
+        [false, '2027-01-07T11:59:59.999Z'],
+    ])('returns %s when the clock is set back to %s', (expected, time) => {
+        expect(hasPremium(createEntitlement(), Date.parse(time))).toBe(expected)
+    })
+
     it.each([{ expiresAt: NOW }, { expiresAt: null }, { active: false }])(
         'returns false with %j',
         (overrides) => {

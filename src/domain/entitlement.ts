@@ -28,6 +28,9 @@ const BILLING_PERIODS = {
     weekly: { weeks: 1 },
 }
 
+/** How far the clock may be behind `lastCheckedAt`, which allows for clock corrections. */
+const CLOCK_TOLERANCE_MS = 24 * 60 * 60 * 1000
+
 /** Returns the entitlement of a user who has never subscribed. */
 export function createFreeEntitlement(checkedAtMs: number): Entitlement {
     return {
@@ -40,15 +43,28 @@ export function createFreeEntitlement(checkedAtMs: number): Entitlement {
     }
 }
 
+/** Returns `entitlement` without premium. It keeps its `plan`, so that it reads as lapsed. */
+export function deactivateEntitlement(entitlement: Entitlement): Entitlement {
+    return { ...entitlement, active: false, inTrial: false }
+}
+
 /** Returns the ISO time one billing period of `plan` after `startMs`. */
 export function addBillingPeriod(startMs: number, plan: PlanId): string {
     return add(startMs, BILLING_PERIODS[plan]).toISOString()
 }
 
-/** Returns true if `entitlement` is active and `nowMs` is before its `expiresAt`. */
+/**
+ * Returns true if `entitlement` is active and `nowMs` is between its `lastCheckedAt` and its
+ * `expiresAt`. An earlier `nowMs` means that the clock has been set back.
+ */
 export function hasPremium(entitlement: Entitlement, nowMs: number): boolean {
-    const { active, expiresAt } = entitlement
-    return active && expiresAt !== null && nowMs < Date.parse(expiresAt)
+    const { active, expiresAt, lastCheckedAt } = entitlement
+    return (
+        active &&
+        expiresAt !== null &&
+        nowMs < Date.parse(expiresAt) &&
+        nowMs >= Date.parse(lastCheckedAt) - CLOCK_TOLERANCE_MS
+    )
 }
 
 export function getSubscriptionStatus(
@@ -69,8 +85,12 @@ export function mergeEntitlement(
     cached: Entitlement,
     received: Entitlement,
 ): Entitlement {
-    if (!received.isExpiryEstimated) return received
-    if (!received.active) return { ...received, plan: cached.plan }
+    if (!received.isExpiryEstimated) {
+        return received
+    }
+    if (!received.active) {
+        return { ...received, plan: cached.plan }
+    }
 
     const checkedAtMs = Date.parse(received.lastCheckedAt)
     const isTrialRunning =

@@ -1,7 +1,7 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit'
 import type { Entitlement, PlanId } from '../domain/entitlement'
 import type { Billing } from '../services/billing'
-import { receiveEntitlement } from './entitlementSlice'
+import { applyExpiry, receiveEntitlement } from './entitlementSlice'
 
 type EntitlementThunk<Result> = ThunkAction<
     Promise<Result>,
@@ -10,16 +10,19 @@ type EntitlementThunk<Result> = ThunkAction<
     UnknownAction
 >
 
-/** Updates the cache from the app store. Never rejects: without an answer the cache stays valid. */
+/** Updates the cache from the app store. Never rejects: without a response, the cache holds until it expires. */
 export function refreshEntitlement(): EntitlementThunk<void> {
     return async (dispatch, getState, { services }) => {
+        dispatch(applyExpiry(Date.now()))
         const cached = getState().entitlement
         const received = await services.billing
             .getEntitlement()
             .catch(() => null)
-        if (!received) return
+        if (!received) {
+            return
+        }
 
-        // A purchase that completed during the request must not be revoked by the older answer.
+        // A purchase that completed during the request must not be revoked by the older response.
         const isSuperseded = getState().entitlement !== cached
         if (received.active || !isSuperseded) {
             dispatch(receiveEntitlement(received))

@@ -39,7 +39,9 @@ const billing = createBilling(createStoreKitAdapter(storeKit))
 
 beforeEach(() => {
     jest.useFakeTimers({ now: new Date('2027-01-08T12:00Z') })
-    for (const method of Object.values(storeKit)) method.mockReset()
+    for (const method of Object.values(storeKit)) {
+        method.mockReset()
+    }
     storeKit.getCurrentEntitlements.mockResolvedValue([])
     storeKit.getLatestTransactions.mockResolvedValue([])
 })
@@ -151,6 +153,25 @@ describe('getEntitlement', () => {
         })
     })
 
+    it('stays inactive when the clock is set back before an expiry', async () => {
+        storeKit.getLatestTransactions.mockResolvedValue([EXPIRED_TRANSACTION])
+        jest.setSystemTime(YESTERDAY_MS - 1)
+
+        await expect(billing.getEntitlement()).resolves.toMatchObject({
+            active: false,
+        })
+    })
+
+    it('is active for a subscribed transaction that is not yet listed as current', async () => {
+        storeKit.getLatestTransactions.mockResolvedValue([
+            { ...TRANSACTION, isSubscribed: true },
+        ])
+
+        await expect(billing.getEntitlement()).resolves.toMatchObject({
+            active: true,
+        })
+    })
+
     it('never shows the sign-in sheet', async () => {
         await billing.getEntitlement()
 
@@ -182,9 +203,31 @@ describe('purchase', () => {
     })
 
     it.each([
+        ['unverified', { status: 'unverified' }],
+        ['expired', { status: 'success', transaction: EXPIRED_TRANSACTION }],
+    ] as const)(
+        'returns the current entitlement when the transaction is %s',
+        async (_state, result) => {
+            storeKit.purchaseProduct.mockResolvedValue(result)
+            storeKit.getCurrentEntitlements.mockResolvedValue([TRANSACTION])
+
+            await expect(billing.purchase('yearly')).resolves.toMatchObject({
+                active: true,
+            })
+        },
+    )
+
+    it('grants nothing for an unverified transaction alone', async () => {
+        storeKit.purchaseProduct.mockResolvedValue({ status: 'unverified' })
+
+        await expect(billing.purchase('yearly')).resolves.toMatchObject({
+            active: false,
+        })
+    })
+
+    it.each([
         ['userCancelled', 'cancelled'],
         ['pending', 'pending'],
-        ['unverified', 'refused'],
         ['unknown', 'refused'],
     ] as const)('rejects status %s as %s', async (status, code) => {
         storeKit.purchaseProduct.mockResolvedValue({ status })

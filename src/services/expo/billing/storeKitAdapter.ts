@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array'
 import {
     createFreeEntitlement,
+    deactivateEntitlement,
     type Entitlement,
 } from '../../../domain/entitlement'
 import { BillingError, type TrialPeriod } from '../../billing'
@@ -29,6 +30,8 @@ export interface StoreKitTransaction {
     productId: string
     isFreeTrial: boolean
     isUpgraded: boolean
+    /** True if the renewal state of the subscription group is `subscribed`. */
+    isSubscribed?: boolean
     expirationDate?: number
     gracePeriodExpirationDate?: number
     revocationDate?: number
@@ -61,7 +64,9 @@ const ERROR_CODES: StoreAdapter['errorCodes'] = {
 function getTrialPeriod(product: StoreKitProduct): TrialPeriod | null {
     const offer = product.introductoryOffer
     // isEligibleForIntroOffer describes the subscription group, so it can be true without an offer.
-    if (!product.isEligibleForIntroOffer || !offer?.isFreeTrial) return null
+    if (!product.isEligibleForIntroOffer || !offer?.isFreeTrial) {
+        return null
+    }
     return createTrialPeriod({ [offer.periodUnit]: offer.periodValue })
 }
 
@@ -81,7 +86,9 @@ function mapTransactions(transactions: StoreKitTransaction[]): Entitlement {
         attachPlans(transactions).filter(({ isUpgraded }) => !isUpgraded),
         getAccessEndMs,
     )
-    if (!transaction) return createFreeEntitlement(nowMs)
+    if (!transaction) {
+        return createFreeEntitlement(nowMs)
+    }
 
     const accessEndMs = getAccessEndMs(transaction)
     const active = !transaction.revocationDate && nowMs < accessEndMs
@@ -97,19 +104,25 @@ function mapTransactions(transactions: StoreKitTransaction[]): Entitlement {
 export function createStoreKitAdapter(storeKit: StoreKitModule): StoreAdapter {
     async function getEntitlement(): Promise<Entitlement> {
         const current = mapTransactions(await storeKit.getCurrentEntitlements())
-        if (current.active) return current
+        if (current.active) {
+            return current
+        }
 
         // StoreKit lists an expired subscription as current only while it cannot read the renewal
-        // or the grace period. That is no answer, so it must not replace the cached entitlement.
+        // or the grace period. That result must not replace the cached entitlement.
         if (current.plan !== null) {
             throw new BillingError(
                 'unreachable',
                 `Renewal status of plan ${current.plan} is unavailable`,
             )
         }
-        return mapTransactions(
-            await storeKit.getLatestTransactions(PRODUCT_IDS),
-        )
+
+        // The device clock can be set back, so a transaction that is not current needs the renewal state.
+        const transactions = await storeKit.getLatestTransactions(PRODUCT_IDS)
+        const latest = mapTransactions(transactions)
+        return transactions.some(({ isSubscribed }) => isSubscribed)
+            ? latest
+            : deactivateEntitlement(latest)
     }
 
     return {
@@ -126,13 +139,19 @@ export function createStoreKitAdapter(storeKit: StoreKitModule): StoreAdapter {
         },
         purchase: async (plan) => {
             const result = await storeKit.purchaseProduct(getProductId(plan))
+            // The user may have been charged, so a failed signature check is not a refusal.
+            if (result.status === 'unverified') {
+                return getEntitlement()
+            }
             if (result.status !== 'success') {
                 throw new BillingError(
                     ERROR_CODES[result.status] ?? 'refused',
                     `Purchase of plan ${plan} ended with status ${result.status}`,
                 )
             }
-            return mapTransactions([result.transaction])
+            // StoreKit can return the expired transaction of an earlier billing period.
+            const purchased = mapTransactions([result.transaction])
+            return purchased.active ? purchased : getEntitlement()
         },
         restore: async () => {
             await storeKit.syncPurchases()
