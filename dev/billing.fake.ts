@@ -17,6 +17,7 @@ const STORE_RESPONSES = [
     'refused',
     'cancelled',
     'pending',
+    'suspended',
     'slow',
     'successAfterTimeout',
 ] as const
@@ -55,7 +56,9 @@ function createEntitlement(
     plan: PlanId,
 ): Entitlement {
     const nowMs = Date.now()
-    if (status === 'free') return createFreeEntitlement(nowMs)
+    if (status === 'free') {
+        return createFreeEntitlement(nowMs)
+    }
 
     const expiryByStatus = {
         active: addBillingPeriod(nowMs, plan),
@@ -114,6 +117,7 @@ export function createFakeBilling(): FakeBilling {
                 'refused',
                 'cancelled',
                 'pending',
+                'suspended',
             )
             const hasTrial =
                 plan === 'yearly' && subscription.getValue() === 'free'

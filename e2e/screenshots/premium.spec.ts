@@ -50,6 +50,7 @@ test('Paywall: checkout', async ({
 
     for (const storeResponse of [
         'pending',
+        'suspended',
         'refused',
         'cancelled',
         'unreachable',

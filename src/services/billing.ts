@@ -14,9 +14,12 @@ export interface Plan {
     trial: TrialPeriod | null
 }
 
-/** `pending` means that the payment awaits approval; its result arrives through `subscribe`. */
+/**
+ * `pending`: the payment awaits approval, and its result arrives through `subscribe`.
+ * `suspended`: the account has a subscription that is paused or whose renewal payment failed.
+ */
 export type BillingErrorCode =
-    'unreachable' | 'refused' | 'cancelled' | 'pending'
+    'unreachable' | 'refused' | 'cancelled' | 'pending' | 'suspended'
 
 export class BillingError extends Error {
     readonly code: BillingErrorCode

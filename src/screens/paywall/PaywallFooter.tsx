@@ -4,9 +4,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
-import { InlineMessage } from '../../components/InlineMessage'
 import { SecondaryText } from '../../components/SecondaryText'
 import type { Plan } from '../../services/billing'
+import { CheckoutMessage } from './CheckoutMessage'
 import { formatTrialPeriod } from './formatTrialPeriod'
 import type { Checkout } from './useCheckout'
 
@@ -38,22 +38,10 @@ export function PaywallFooter({
     const { t } = useTranslation()
     const router = useRouter()
     const { messageKey, runningOperation, startPurchase } = checkout
-    const isFailure =
-        messageKey === 'unreachable' ||
-        messageKey === 'refused' ||
-        messageKey === 'notActivated'
 
     return (
         <>
-            {messageKey && (
-                <InlineMessage
-                    text={t(`premium.messages.${messageKey}`)}
-                    tone={isFailure ? 'error' : 'info'}
-                    icon={
-                        messageKey === 'pending' ? 'clock-outline' : undefined
-                    }
-                />
-            )}
+            {messageKey && <CheckoutMessage messageKey={messageKey} />}
             {plan ? (
                 <ActionButton
                     label={t(
@@ -72,7 +60,12 @@ export function PaywallFooter({
                     onPress={onRetry}
                 />
             )}
-            <SecondaryText isCentered variant="bodySmall" style={styles.terms}>
+            <SecondaryText
+                isCentered
+                variant="bodySmall"
+                maxFontSizeMultiplier={1.5}
+                style={styles.terms}
+            >
                 {plan && formatRenewalTerms(plan, t)}
             </SecondaryText>
             <View style={styles.links}>

@@ -165,6 +165,17 @@ describe('purchase', () => {
         expect(view.getState().entitlement.active).toBe(true)
     })
 
+    it('links to the store when the subscription is suspended', async () => {
+        const view = await openPaywall('suspended')
+        await view.pressButton('Start free trial')
+
+        await view.pressButton('Manage subscription')
+
+        expect(view.services.system.openedUrls).toEqual([
+            'https://store.example/subscriptions',
+        ])
+    })
+
     it('leaves the Terms open when premium starts behind them', async () => {
         const view = await openPaywall('pending')
         await view.pressButton('Terms')
@@ -181,6 +192,7 @@ describe.each([
     ['Start free trial', 'refused', /^The store refused the request/],
     ['Start free trial', 'cancelled', /^Cancelled/],
     ['Start free trial', 'pending', /^Your payment is waiting for approval/],
+    ['Start free trial', 'suspended', /^Your subscription is paused/],
     ['Restore', 'unreachable', UNREACHABLE_MESSAGE],
 ])('"%s" when storeResponse is %s', (buttonName, storeResponse, message) => {
     it('shows the reason inline', async () => {

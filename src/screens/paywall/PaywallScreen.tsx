@@ -8,7 +8,7 @@ import { useIsPremium } from '../../store/entitlementHooks'
 import { ActiveSubscription } from './ActiveSubscription'
 import { PremiumOffer } from './PremiumOffer'
 
-/** Closes when premium starts, whether by a purchase, a restore or a late answer of the store. */
+/** Closes when premium starts, whether by a purchase, a restore or a late store response. */
 export function PaywallScreen(): ReactNode {
     const { t } = useTranslation()
     const showSnackbar = useSnackbar()
@@ -27,7 +27,9 @@ export function PaywallScreen(): ReactNode {
 
     useEffect(() => {
         // While Terms or Privacy covers the Paywall, going back would close that screen instead.
-        if (hasPremiumStarted && isFocused) closePaywall()
+        if (hasPremiumStarted && isFocused) {
+            closePaywall()
+        }
     }, [hasPremiumStarted, isFocused])
 
     return isPremium && wasPremiumOnEntry ? (

@@ -17,7 +17,8 @@ const INACTIVE_MESSAGES = {
 } as const
 
 type Operation = keyof typeof INACTIVE_MESSAGES
-type MessageKey = BillingErrorCode | (typeof INACTIVE_MESSAGES)[Operation]
+export type MessageKey =
+    BillingErrorCode | (typeof INACTIVE_MESSAGES)[Operation]
 
 export interface Checkout {
     runningOperation: Operation | null
@@ -49,7 +50,9 @@ export function useCheckout(): Checkout {
                 .catch(getBillingErrorCode)
                 .then(setMessageKey)
             const hasSettled = await waitForStore(request, appState)
-            if (!hasSettled) setMessageKey('unreachable')
+            if (!hasSettled) {
+                setMessageKey('unreachable')
+            }
         })
     }
 

@@ -16,7 +16,9 @@ export function usePlans(): PlansQuery {
     const [isLoading, setIsLoading] = useState(true)
 
     useEffect(() => {
-        if (!isLoading) return
+        if (!isLoading) {
+            return
+        }
         const request = billing.getPlans().then(setPlans)
         void waitForStore(request, appState).then(() => {
             setIsLoading(false)

@@ -15,8 +15,12 @@ export function waitForStore(
     return new Promise((resolve) => {
         let elapsedMs = 0
         const timer = setInterval(() => {
-            if (appState.getState() === 'active') elapsedMs += TICK_INTERVAL_MS
-            if (elapsedMs >= BILLING_TIMEOUT_MS) stopWaiting(false)
+            if (appState.getState() === 'active') {
+                elapsedMs += TICK_INTERVAL_MS
+            }
+            if (elapsedMs >= BILLING_TIMEOUT_MS) {
+                stopWaiting(false)
+            }
         }, TICK_INTERVAL_MS)
 
         function stopWaiting(hasSettled: boolean): void {

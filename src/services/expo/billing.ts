@@ -39,7 +39,9 @@ export function createBilling(adapter = loadStoreAdapter()): Billing {
         try {
             return await request(adapter)
         } catch (error) {
-            if (error instanceof BillingError) throw error
+            if (error instanceof BillingError) {
+                throw error
+            }
             const code = adapter.errorCodes[getNativeErrorCode(error)]
             throw new BillingError(code ?? 'unreachable', String(error))
         }

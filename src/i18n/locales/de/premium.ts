@@ -2,7 +2,7 @@ import type { premium as english } from '../en/premium'
 
 export const premium: typeof english = {
     title: 'Halte Funde fest',
-    subtitle: 'Scannen bleibt gratis. Premium ergänzt:',
+    subtitle: 'Scannen bleibt gratis. Premium bietet:',
     features: {
         pinpoint: {
             title: 'Feinsuche',
@@ -70,6 +70,8 @@ export const premium: typeof english = {
         cancelled: 'Abgebrochen. Dir wurde nichts berechnet.',
         pending:
             'Deine Zahlung wartet auf Bestätigung. Danach startet Premium, auch wenn du diese Seite schließt.',
+        suspended:
+            'Dein Abo pausiert oder eine Zahlung ist offen. Setze es im Store-Konto fort.',
         nothingToRestore: 'Dieses Store-Konto hat kein aktives Abo.',
         notActivated:
             'Der Store hat das Abo nicht aktiviert. Prüfe es im Store-Konto und tippe dann auf „Wiederherstellen“.',
@@ -91,7 +93,7 @@ export const premium: typeof english = {
     locked: {
         title: 'Das gehört zu Premium',
         description:
-            'Premium ergänzt Feinsuche, Kamerapunkte, Raumpläne und PDF-Berichte. Gespeicherte Räume kannst du auch ohne ansehen.',
+            'Premium bietet Feinsuche, Kamerapunkte, Raumpläne und PDF-Berichte. Gespeicherte Räume kannst du auch ohne ansehen.',
         action: 'Abos ansehen',
     },
 }

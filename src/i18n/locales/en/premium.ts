@@ -68,6 +68,8 @@ export const premium = {
         cancelled: 'Cancelled. You have not been charged.',
         pending:
             'Your payment is waiting for approval. Premium starts as soon as it goes through, even if you leave this screen.',
+        suspended:
+            'Your subscription is paused or a payment failed. Resume it in your store account.',
         nothingToRestore:
             'This store account has no active subscription to restore.',
         notActivated:

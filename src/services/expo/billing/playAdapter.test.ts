@@ -22,6 +22,7 @@ const PURCHASE: PlayPurchase = {
     isSuspended: false,
 }
 const PENDING_PURCHASE = { ...PURCHASE, purchaseState: 2 }
+const SUSPENDED_PURCHASE = { ...PURCHASE, isSuspended: true }
 
 const play = {
     getProducts: jest.fn<PlayModule['getProducts']>(),
@@ -48,7 +49,9 @@ function addIntroductoryOffer(billingPeriod: string, priceAmountMicros = 0) {
 
 beforeEach(() => {
     jest.useFakeTimers({ now: new Date('2027-01-08T12:00Z') })
-    for (const method of Object.values(play)) method.mockReset()
+    for (const method of Object.values(play)) {
+        method.mockReset()
+    }
     play.getProducts.mockResolvedValue([
         { productId: PRODUCT_ID, offers: [BASE_OFFER] },
     ])
@@ -110,6 +113,20 @@ describe('getEntitlement', () => {
             code: 'unreachable',
         })
     })
+})
+
+describe('restore', () => {
+    it.each([
+        ['pending', PENDING_PURCHASE],
+        ['suspended', SUSPENDED_PURCHASE],
+    ])(
+        'rejects as %s instead of reporting no purchase',
+        async (code, purchase) => {
+            play.getPurchases.mockResolvedValue([purchase])
+
+            await expect(billing.restore()).rejects.toMatchObject({ code })
+        },
+    )
 })
 
 describe('acknowledgement', () => {
@@ -177,12 +194,21 @@ describe('purchase', () => {
     it.each([
         ['active', PURCHASE],
         ['pending', PENDING_PURCHASE],
+        ['suspended', SUSPENDED_PURCHASE],
     ])('buys no second plan while one is %s', async (_state, purchase) => {
         play.getPurchases.mockResolvedValue([purchase])
 
         await Promise.allSettled([billing.purchase('weekly')])
 
         expect(play.purchaseProduct).not.toHaveBeenCalled()
+    })
+
+    it('rejects as suspended while a subscription is paused or on hold', async () => {
+        play.getPurchases.mockResolvedValue([SUSPENDED_PURCHASE])
+
+        await expect(billing.purchase('yearly')).rejects.toMatchObject({
+            code: 'suspended',
+        })
     })
 
     it('rejects a pending payment as pending', async () => {

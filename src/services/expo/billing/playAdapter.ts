@@ -60,15 +60,15 @@ function isPaid({ purchaseState, isSuspended }: PlayPurchase): boolean {
     return purchaseState === PurchaseState.PURCHASED && !isSuspended
 }
 
-function assertNonePending(purchases: PlayPurchase[]): void {
-    const pending = purchases.find(
-        ({ purchaseState }) => purchaseState === PurchaseState.PENDING,
-    )
-    if (pending) {
-        throw new BillingError(
-            'pending',
-            `purchaseState of ${pending.productId} is PENDING`,
-        )
+/** Throws for a purchase that grants no premium now, but that Play can still bill. */
+function assertNoUnpaidPurchase(purchases: PlayPurchase[]): void {
+    for (const { productId, purchaseState, isSuspended } of purchases) {
+        if (purchaseState === PurchaseState.PENDING) {
+            throw new BillingError('pending', `${productId} is pending`)
+        }
+        if (isSuspended) {
+            throw new BillingError('suspended', `${productId} is suspended`)
+        }
     }
 }
 
@@ -90,7 +90,9 @@ function applyTrial(
     entitlement: Entitlement,
     { trial }: PlayOffer,
 ): Entitlement {
-    if (!entitlement.active || !trial) return entitlement
+    if (!entitlement.active || !trial) {
+        return entitlement
+    }
     const trialEnd = add(entitlement.lastCheckedAt, {
         [trial.unit]: trial.count,
     })
@@ -115,6 +117,15 @@ export function createPlayAdapter(play: PlayModule): StoreAdapter {
         return processPurchases(await play.getPurchases())
     }
 
+    async function restoreEntitlement(): Promise<Entitlement> {
+        const purchases = await play.getPurchases()
+        const entitlement = processPurchases(purchases)
+        if (!entitlement.active) {
+            assertNoUnpaidPurchase(purchases)
+        }
+        return entitlement
+    }
+
     async function launchPurchaseFlow(plan: PlanId): Promise<Entitlement> {
         const productId = getProductId(plan)
         const products = await play.getProducts([productId])
@@ -126,7 +137,7 @@ export function createPlayAdapter(play: PlayModule): StoreAdapter {
             productId,
             offer.offerToken,
         )
-        assertNonePending(purchases)
+        assertNoUnpaidPurchase(purchases)
         return applyTrial(processPurchases(purchases), offer)
     }
 
@@ -134,12 +145,14 @@ export function createPlayAdapter(play: PlayModule): StoreAdapter {
         events: play,
         errorCodes: ERROR_CODES,
         getEntitlement,
-        restore: getEntitlement,
+        restore: restoreEntitlement,
         getPlans: async () => {
             const products = await play.getProducts(PRODUCT_IDS)
             return attachPlans(products).flatMap((product) => {
                 const offer = selectOffer(product)
-                if (!offer) return []
+                if (!offer) {
+                    return []
+                }
                 return [
                     {
                         id: product.plan,
@@ -151,10 +164,10 @@ export function createPlayAdapter(play: PlayModule): StoreAdapter {
         },
         purchase: async (plan) => {
             // The plans are separate products, so Play would bill a second one beside the first.
-            const purchases = await play.getPurchases()
-            const owned = processPurchases(purchases)
-            if (owned.active) return owned
-            assertNonePending(purchases)
+            const owned = await restoreEntitlement()
+            if (owned.active) {
+                return owned
+            }
 
             try {
                 return await launchPurchaseFlow(plan)

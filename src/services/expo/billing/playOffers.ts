@@ -50,7 +50,9 @@ function parseOffer({
     const firstPaidPhase = pricingPhases.find(
         (phase) => phase.priceAmountMicros > 0,
     )
-    if (firstPaidPhase?.recurrenceMode !== INFINITE_RECURRING) return null
+    if (firstPaidPhase?.recurrenceMode !== INFINITE_RECURRING) {
+        return null
+    }
 
     return {
         offerToken,
