@@ -11,7 +11,7 @@ const SCREW_LENGTH_CM = 3.2
 /** Returns a field in µT in the wall's frame: x to the right, y upwards, z out of the wall. */
 export type FieldSource = (position: WallPosition, timeMs: number) => Vector3
 
-export interface ScrewOptions {
+interface ScrewOptions {
     xCm: number
     /** The offset from the line `yCm` = 0. */
     yCm?: number

@@ -16,12 +16,23 @@ const CONFIRMATION_LENGTH = 2
  */
 const DEFERRAL_RATIO = 1.5
 const MAX_DEFERRAL_LENGTH = 20
+/** A much weaker candidate whose window starts this soon after a peak is that peak's side lobe. */
+const SIDE_LOBE_LENGTH = 25
+const SIDE_LOBE_RATIO = 0.25
 
 export interface Peak {
     /** The time at which the sensor was closest to the source. */
     timestampMs: number
     /** The time of the sample that confirmed the peak. */
     detectedAtMs: number
+}
+
+function isSideLobe(candidate: Candidate, peak: Candidate | null): boolean {
+    return (
+        peak !== null &&
+        candidate.startIndex < peak.centerIndex + SIDE_LOBE_LENGTH &&
+        candidate.contrastUt < SIDE_LOBE_RATIO * peak.contrastUt
+    )
 }
 
 /**
@@ -39,16 +50,19 @@ export function createPeakDetector(
     )
     let sampleCount = 0
     let best: Candidate | null = null
-    let previousPeakIndex = 0
+    let previous: Candidate | null = null
 
     function updateBestCandidate(): void {
         const sensorVariance = estimateSensorVariance(
             history.getLength() / sampleCount,
         )
         for (const scoreWindow of scorers) {
-            const candidate = scoreWindow(sensorVariance, previousPeakIndex)
-            if (candidate && candidate.score > (best?.score ?? 0))
-                best = candidate
+            const candidate = scoreWindow(
+                sensorVariance,
+                previous?.centerIndex ?? 0,
+            )
+            if (!candidate || isSideLobe(candidate, previous)) continue
+            if (candidate.score > (best?.score ?? 0)) best = candidate
         }
     }
 
@@ -74,7 +88,7 @@ export function createPeakDetector(
             history.addField(field)
             updateBestCandidate()
             if (!best || !isConfirmed(best)) continue
-            previousPeakIndex = best.centerIndex
+            previous = best
             peaks.push({
                 timestampMs: startMs + best.centerIndex * BIN_DURATION_MS,
                 detectedAtMs: sample.t,

@@ -28,6 +28,7 @@ const MAX_REVERSAL_RATIO = 0.5
 /** A window that holds a peak. Indices count the bins of the history. */
 export interface Candidate {
     score: number
+    startIndex: number
     centerIndex: number
     endIndex: number
     background: Vector3
@@ -136,6 +137,7 @@ export function createWindowScorer(
         if (score < MIN_SCORE) return null
         return {
             score,
+            startIndex,
             centerIndex: window.getCenterIndex(),
             endIndex: history.getLength(),
             background: blocks.background,

@@ -10,7 +10,7 @@ const MAX_LAG_UT = 0.7
 const EMA_ALPHA = BIN_DURATION_MS / 1500
 
 /** Follows gradual changes of the field, and holds its value during an anomaly. */
-export interface BackgroundFollower {
+interface BackgroundFollower {
     addField(field: Vector3): void
     getField(): Vector3
     /** Returns the background without the lag of its moving average. */
