@@ -23,7 +23,7 @@ const CANDIDATE_OFFSETS = cross(
     [0, 10, -10, 20, -20, 30, -30, 40, -40],
     [16, 28],
 )
-/** A label that is longer than its wall by more than this would be read as its neighbour's. */
+/** A label that is longer than its wall by more than this, or twice as long, would be read as its neighbour's. */
 const MAX_OVERHANG = 36
 
 /** Text that is centred on `x`, `y` and rotated clockwise around that position. */
@@ -86,7 +86,8 @@ export function computeDimensionLabels({
         text: string,
     ): CanvasPosition | null {
         const width = estimateTextWidth(text, LABEL_FONT_SIZE)
-        if (width > wall.lengthCm * pixelsPerCm + MAX_OVERHANG) return null
+        const wallLength = wall.lengthCm * pixelsPerCm
+        if (width - wallLength > Math.min(MAX_OVERHANG, wallLength)) return null
 
         for (const [shift, distance] of CANDIDATE_OFFSETS) {
             const computeTextPosition = (fraction: number): PlanPosition =>
