@@ -142,7 +142,9 @@ for (const pointCount of [0, 3, 30, 300]) {
             const pageTexts = await printPages(page, detail)
 
             expect(
-                pageTexts.filter((text) => /points\s+Estimate only/.test(text)),
+                pageTexts.filter((text) =>
+                    /points\s+An unmarked area/.test(text),
+                ),
             ).toEqual([])
         })
     })

@@ -50,7 +50,7 @@ export function drawLabel(
         text,
         rotationDeg = 0,
     }: CanvasPosition & { text: string; rotationDeg?: number },
-    anchor: 'start' | 'middle' = 'middle',
+    anchor: 'start' | 'middle' | 'end' = 'middle',
 ): Markup {
     return html`<text
         transform="translate(${x} ${y}) rotate(${rotationDeg})"

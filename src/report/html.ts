@@ -8,8 +8,12 @@ export interface Markup {
 type Content = Markup | string | number | null | Content[]
 
 function serializeContent(content: Content): string {
-    if (content === null) return ''
-    if (typeof content === 'string') return escapeHtml(content)
+    if (content === null) {
+        return ''
+    }
+    if (typeof content === 'string') {
+        return escapeHtml(content)
+    }
     if (typeof content === 'number') {
         return String(Math.round(content * 100) / 100)
     }

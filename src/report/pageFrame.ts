@@ -5,10 +5,10 @@ import type { Localization } from './localization'
 import { joinBlocks, type Block } from './pagination'
 import { createTextBlocks } from './textBlocks'
 
-export const FOOTER_HEIGHT_PX = 44
+export const FOOTER_HEIGHT_PX = 50
 
-/** The width beside the app's name in the header, and beside the page number in the footer. */
-const TEXT_WIDTH_PX = 560
+/** The width beside the app's name. */
+const TITLE_WIDTH_PX = 560
 const TITLE_FONT_SIZES_PX = [24, 16, 11]
 const MAX_TITLE_HEIGHT_PX = 50
 const SUBTITLE_HEIGHT_PX = 28
@@ -18,7 +18,7 @@ function createTitleBlock(roomName: string): Block {
     const blocks = TITLE_FONT_SIZES_PX.map((fontSizePx) =>
         joinBlocks(
             createTextBlocks(roomName, {
-                widthPx: TEXT_WIDTH_PX,
+                widthPx: TITLE_WIDTH_PX,
                 fontSizePx,
                 isBold: true,
             }),
@@ -61,14 +61,11 @@ export function renderFooter(
     pageCount: number,
     { t }: Localization,
 ): Markup {
-    const disclaimer = joinBlocks(
-        createTextBlocks(t('report.disclaimer'), {
-            widthPx: TEXT_WIDTH_PX,
-            fontSizePx: 10,
-        }),
-    )
     return html`<footer style="height: ${FOOTER_HEIGHT_PX}px">
-        ${disclaimer.markup}
+        <div>
+            <b>${t('report.unmarkedAreas')}</b>
+            <p class="disclaimer">${t('report.disclaimer')}</p>
+        </div>
         <div class="muted">
             ${t('report.pageNumber', { pageNumber, pageCount })}
         </div>

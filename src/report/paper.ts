@@ -8,7 +8,7 @@ const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(
 
 /** WebKit prints at 1.25 px per pt and Chromium at 1.33, so WebKit's page is the smaller one. */
 export const WEBKIT_PX_PER_PT = 1.25
-const MIN_VERTICAL_MARGIN_PX = 52
+const MIN_VERTICAL_MARGIN_PX = 40
 
 export const PAGE_WIDTH_PX = 660
 

@@ -1,9 +1,11 @@
 import { group, range } from 'd3-array'
-import { computeMarkers, type Marker } from '../domain/geometry/markerLayout'
+import type { CanvasPosition } from '../domain/geometry/canvasLayout'
+import { computeMarkers } from '../domain/geometry/markerLayout'
 import type { ScanPoint } from '../domain/room'
 import { getBand } from '../domain/signal/strength'
+import { fitSize } from '../domain/snapshotCrop'
 import type { ImageFile } from '../services/images'
-import { drawMarker } from './drawing'
+import { drawMarker, translateShape } from './drawing'
 import { html, type Markup } from './html'
 import type { Localization } from './localization'
 import type { Block, Section } from './pagination'
@@ -13,10 +15,13 @@ import { createTitledSection } from './textBlocks'
 const PHOTOS_PER_ROW = 2
 const MAX_PHOTO_WIDTH_PX = 316
 /** Two rows fit on a Letter page. */
-const MAX_PHOTO_HEIGHT_PX = 316
+const MAX_PHOTO_HEIGHT_PX = 330
+const MAX_SINGLE_ROW_HEIGHT_PX = 500
 const MISSING_PHOTO_HEIGHT_PX = 120
 const CAPTION_HEIGHT_PX = 34
-const HALO_RADIUS_PX = 22
+/** Keeps the markers of adjacent studs apart on the photo of a whole wall. */
+const MARKER_SCALE = 0.75
+const HALO_RADIUS = 24
 
 export interface ReportPhoto {
     /** The `snapshotUri` of the points on the photo. */
@@ -25,34 +30,40 @@ export interface ReportPhoto {
     image: ImageFile | null
 }
 
-function drawHalo({ x, y, points }: Marker): Markup {
-    const color = COLORS.signal[getBand(points[0].strength)]
-    return html`<circle
-        cx="${x}"
-        cy="${y}"
-        r="${HALO_RADIUS_PX}"
-        fill="${color}"
-        fill-opacity="0.3"
-    />`
+/** Marks a point's own position, also if its number merges into a neighbour's marker. */
+function drawHalo({ strength }: ScanPoint): Markup {
+    const color = COLORS.signal[getBand(strength)]
+    return html`
+        <circle r="${HALO_RADIUS}" fill="${color}" fill-opacity="0.3" />
+        <circle r="4" fill="${color}" stroke="white" />
+    `
 }
 
-function createPhotoBlock(image: ImageFile, points: ScanPoint[]): Block {
-    const scale = Math.min(
-        MAX_PHOTO_WIDTH_PX / image.width,
-        MAX_PHOTO_HEIGHT_PX / image.height,
+function createPhotoBlock(
+    image: ImageFile,
+    points: ScanPoint[],
+    maxHeightPx: number,
+): Block {
+    const size = fitSize(image, {
+        width: MAX_PHOTO_WIDTH_PX,
+        height: maxHeightPx,
+    })
+    const width = Math.round(size.width)
+    const height = Math.round(size.height)
+    const getPosition = ({ screenX, screenY }: ScanPoint): CanvasPosition => ({
+        x: ((screenX ?? 0) * width) / MARKER_SCALE,
+        y: ((screenY ?? 0) * height) / MARKER_SCALE,
+    })
+    const halos = points.map((point) =>
+        translateShape(getPosition(point), drawHalo(point)),
     )
-    const width = Math.round(image.width * scale)
-    const height = Math.round(image.height * scale)
-    const markers = computeMarkers(points, ({ screenX, screenY }) => ({
-        x: (screenX ?? 0) * width,
-        y: (screenY ?? 0) * height,
-    }))
+    const markers = computeMarkers(points, getPosition).map(drawMarker)
     return {
         heightPx: height,
         markup: html`
             <img src="${image.uri}" width="${width}" height="${height}" />
             <svg width="${width}" height="${height}">
-                ${markers.map(drawHalo)}${markers.map(drawMarker)}
+                <g transform="scale(${MARKER_SCALE})">${halos}${markers}</g>
             </svg>
         `,
     }
@@ -71,13 +82,10 @@ function createMissingPhotoBlock(text: string): Block {
 }
 
 function createFigure(
-    image: ImageFile | null,
+    photo: Block,
     points: ScanPoint[],
     { t, formatters }: Localization,
 ): Block {
-    const photo = image
-        ? createPhotoBlock(image, points)
-        : createMissingPhotoBlock(t('report.missingPhoto'))
     const { wallLabel, createdAt } = points[0]
     return {
         heightPx: photo.heightPx + CAPTION_HEIGHT_PX,
@@ -108,11 +116,19 @@ export function createPhotosSection(
     localization: Localization,
 ): Section {
     const pointsBySnapshot = group(points, (point) => point.snapshotUri)
+    const maxHeightPx =
+        photos.length > PHOTOS_PER_ROW
+            ? MAX_PHOTO_HEIGHT_PX
+            : MAX_SINGLE_ROW_HEIGHT_PX
     const figures = photos.flatMap(({ snapshotUri, image }) => {
         const photoPoints = pointsBySnapshot.get(snapshotUri)
-        return photoPoints
-            ? [createFigure(image, photoPoints, localization)]
-            : []
+        if (!photoPoints) {
+            return []
+        }
+        const photo = image
+            ? createPhotoBlock(image, photoPoints, maxHeightPx)
+            : createMissingPhotoBlock(localization.t('report.missingPhoto'))
+        return [createFigure(photo, photoPoints, localization)]
     })
     const rows = range(0, figures.length, PHOTOS_PER_ROW).map((startIndex) =>
         createPhotoRow(figures.slice(startIndex, startIndex + PHOTOS_PER_ROW)),

@@ -1,3 +1,4 @@
+import { rollup } from 'd3-array'
 import { findWallOffset } from '../domain/geometry/pointLocation'
 import { computeWalls, type Wall } from '../domain/geometry/walls'
 import type { RoomDetail, ScanPoint } from '../domain/room'
@@ -11,7 +12,7 @@ import { COLORS } from './styles'
 import { createTextBlocks, createTitledSection } from './textBlocks'
 
 const ROW_HEIGHT_PX = 24
-const NOTE_WIDTH_PX = 610
+const DETAIL_TEXT_OPTIONS = { widthPx: 610, fontSizePx: 10.5 }
 const DETAIL_GAP_PX = 4
 const COLUMNS = [
     { name: 'number', widthPx: 40 },
@@ -27,13 +28,14 @@ const COLUMNS = [
 /** What all rows share, so that each label is translated once. */
 interface TableContext extends Localization {
     walls: Wall[]
+    wallLabels: Map<string | null, string>
     bandLabels: Record<Band, string>
     modeLabels: Record<ScanMode, string>
 }
 
 function createPointRow(
     point: ScanPoint,
-    { walls, formatters, bandLabels, modeLabels }: TableContext,
+    { walls, wallLabels, formatters, bandLabels, modeLabels }: TableContext,
 ): Block {
     const wallOffset = findWallOffset(walls, point)
     const band = getBand(point.strength)
@@ -47,7 +49,7 @@ function createPointRow(
         heightPx: ROW_HEIGHT_PX,
         markup: html`<tr class="point-row" style="height: ${ROW_HEIGHT_PX}px">
             <td><b>${point.pointNumber}</b></td>
-            <td>${formatters.formatWallLabel(point.wallLabel)}</td>
+            <td>${wallLabels.get(point.wallLabel) ?? null}</td>
             <td>${formatDistance(wallOffset?.offsetCm ?? null)}</td>
             <td>${formatDistance(point.heightCm)}</td>
             <td style="color: ${COLORS.signalText[band]}">
@@ -83,25 +85,38 @@ function createPoweredLineRow({ t }: Localization): Block {
     )
 }
 
-/** The figures, the warning and the start of the note stay on one page. */
+function createCameraRow({ t }: Localization): Block {
+    const text = createTextBlocks(
+        t('report.cameraPosition'),
+        DETAIL_TEXT_OPTIONS,
+    )
+    return createDetailRow(joinBlocks(text), COLORS.onSurfaceVariant)
+}
+
+/** The figures, the warnings and the start of the note stay on one page. */
 function createPointBlocks(point: ScanPoint, context: TableContext): Block[] {
-    const noteRows = createTextBlocks(point.note, {
-        widthPx: NOTE_WIDTH_PX,
-        fontSizePx: 10.5,
-    }).map((block) => createDetailRow(block, COLORS.onSurfaceVariant))
+    const noteRows = createTextBlocks(point.note, DETAIL_TEXT_OPTIONS).map(
+        (block) => createDetailRow(block, COLORS.onSurfaceVariant),
+    )
     const firstBlock = joinBlocks([
         createPointRow(point, context),
         ...(point.pulsing ? [createPoweredLineRow(context)] : []),
+        ...(point.positionSource === 'camera'
+            ? [createCameraRow(context)]
+            : []),
         ...noteRows.slice(0, 1),
     ])
     return [firstBlock, ...noteRows.slice(1)]
 }
 
-function renderTable(rows: Markup[], { t }: Localization): Markup {
-    const headerCells = COLUMNS.map(({ name, widthPx }) => {
+function renderHeaderCells({ t }: Localization): Markup[] {
+    return COLUMNS.map(({ name, widthPx }) => {
         const title = t(`report.columns.${name}`)
         return html`<th style="width: ${widthPx}px">${title}</th>`
     })
+}
+
+function renderTable(headerCells: Markup[], rows: Markup[]): Markup {
     return html`<table>
         <thead>
             <tr style="height: ${ROW_HEIGHT_PX}px">
@@ -119,7 +134,7 @@ export function createPointsSection(
     { corners, points }: RoomDetail,
     localization: Localization,
 ): Section {
-    const { t } = localization
+    const { t, formatters } = localization
     if (points.length === 0) {
         return createTitledSection(
             t('report.points'),
@@ -129,6 +144,11 @@ export function createPointsSection(
     const context = {
         ...localization,
         walls: computeWalls(corners),
+        wallLabels: rollup(
+            points,
+            ([{ wallLabel }]) => formatters.formatWallLabel(wallLabel),
+            ({ wallLabel }) => wallLabel,
+        ),
         bandLabels: t('scan.bands', { returnObjects: true }),
         modeLabels: t('scan.modes', { returnObjects: true }),
     }
@@ -137,9 +157,10 @@ export function createPointsSection(
         points.flatMap((point) => createPointBlocks(point, context)),
         t('report.pointsCaption'),
     )
+    const headerCells = renderHeaderCells(localization)
     return {
         blocks: section.blocks,
         headerHeightPx: section.headerHeightPx + ROW_HEIGHT_PX,
-        render: (rows) => section.render([renderTable(rows, localization)]),
+        render: (rows) => section.render([renderTable(headerCells, rows)]),
     }
 }

@@ -22,10 +22,7 @@ interface ReportOptions {
 }
 
 function createMethodSection({ t }: Localization): Section {
-    const block = joinBlocks([
-        ...createTextBlocks(t('report.unmarkedAreas'), { isBold: true }),
-        ...createTextBlocks(t('report.method')),
-    ])
+    const block = joinBlocks(createTextBlocks(t('report.method')))
     return createTitledSection(t('report.methodTitle'), [block])
 }
 
@@ -41,8 +38,8 @@ function createSections(
         ),
         createPointsSection(detail, localization),
         ...createWallSections(detail, localization),
-        createPhotosSection(detail.points, photos, localization),
         createMethodSection(localization),
+        createPhotosSection(detail.points, photos, localization),
     ]
 }
 

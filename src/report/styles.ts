@@ -31,7 +31,8 @@ export function createStyleSheet(paperSize: PaperSize): Markup {
 .page + .page { page-break-before: always; }
 header, footer, .heading { display: flex; justify-content: space-between; }
 header { border-bottom: 2px solid ${COLORS.primary}; }
-footer { align-items: center; border-top: 1px solid ${COLORS.outline}; }
+footer { align-items: flex-end; border-top: 1px solid ${COLORS.outline}; font-size: 10px; line-height: 14px; }
+.disclaimer { white-space: pre; }
 .brand { color: ${COLORS.primary}; font-size: 15px; line-height: 30px; font-weight: bold; }
 .heading { align-items: baseline; padding-top: 20px; }
 h2 { font-size: 15px; }

@@ -15,7 +15,9 @@ import {
     drawMarker,
     renderIcon,
     renderLabelledIcon,
+    translateShape,
 } from './drawing'
+import { drawHeightAxis, HEIGHT_AXIS_WIDTH } from './heightAxis'
 import { html, type Markup } from './html'
 import type { Localization } from './localization'
 import { joinBlocks, type Block, type Section } from './pagination'
@@ -75,7 +77,11 @@ function drawRect(
     />`
 }
 
-function drawElevation(layout: ElevationLayout, { t }: Localization): Markup {
+function drawElevation(
+    layout: ElevationLayout,
+    localization: Localization,
+): Markup {
+    const { t } = localization
     const { frame, unknownHeightRow: row } = layout
     const rowShapes = row && [
         drawRect(row, COLORS.surfaceContainer),
@@ -92,6 +98,7 @@ function drawElevation(layout: ElevationLayout, { t }: Localization): Markup {
         drawRect(frame, 'none', COLORS.onSurface),
         html`<path d="${layout.tickPath}" stroke="${COLORS.onSurface}" />`,
         layout.ticks.map((tick) => drawLabel(tick)),
+        drawHeightAxis(layout, localization),
         rowShapes,
         layout.markers.map(drawMarker),
     ]}`
@@ -148,12 +155,18 @@ function createWallSection(
     const layout = computeElevationLayout(detail, {
         wall,
         estimate,
-        width: DRAWING_WIDTH,
+        width: DRAWING_WIDTH - HEIGHT_AXIS_WIDTH,
         maxFrameHeight: MAX_FRAME_HEIGHT,
         formatLengthValue: formatters.formatLengthValue,
     })
     const figure = joinBlocks([
-        createDrawingBlock(layout.height, drawElevation(layout, localization)),
+        createDrawingBlock(
+            layout.height,
+            translateShape(
+                { x: HEIGHT_AXIS_WIDTH, y: 0 },
+                drawElevation(layout, localization),
+            ),
+        ),
         ...createLegendBlocks(estimate, localization),
     ])
     const findings = describeStudEstimate(estimate, localization)

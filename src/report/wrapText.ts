@@ -37,7 +37,9 @@ function getGlyphWidthEm(character: string): number {
 
 function estimateWidthEm(text: string): number {
     let widthEm = 0
-    for (const character of text) widthEm += getGlyphWidthEm(character)
+    for (const character of text) {
+        widthEm += getGlyphWidthEm(character)
+    }
     return widthEm
 }
 

@@ -24,13 +24,16 @@ export const report: typeof english = {
     disclaimer:
         'Nur eine Schätzung. Kein zertifiziertes Prüf-, Ortungs-, Schutz- oder Inspektionsgerät.\nVor dem Bohren, Schneiden und vor Elektroarbeiten mit zertifizierten Geräten prüfen.',
     poweredLine: 'Mögliche Stromleitung (Schätzung)',
+    cameraPosition:
+        'Abstand aus einem Foto abgeleitet. Er ist falsch, wenn das Foto nicht von Ecke zu Ecke reicht.',
     mergedPoints: 'Weitere Punkte hier',
     walkedRoom: 'Die Wandlängen wurden abgeschritten und sind ungefähr.',
     unlabelledWalls: 'Im Grundriss nicht beschriftet – {{walls}}',
     notes: 'Notizen',
     points: 'Punkte',
     noPoints: 'In diesem Raum wurden keine Punkte gespeichert.',
-    pointsCaption: 'Linke Ecke vom Raum aus gesehen · ≈ ungefähr',
+    pointsCaption:
+        'Linke Ecke vom Raum aus gesehen · Höhe ab Boden · ≈ ungefähr',
     columns: {
         number: 'Nr.',
         wall: 'Wand',
@@ -41,13 +44,13 @@ export const report: typeof english = {
         mode: 'Modus',
         time: 'Zeit',
     },
-    wallCaption: '{{size}}, vom Raum aus gesehen · Abstände in {{unit}}',
+    wallCaption: '{{size}}, vom Raum aus gesehen · Maße in {{unit}}',
     photos: 'Fotos',
     missingPhoto: 'Foto nicht verfügbar',
     methodTitle: 'Methode und Grenzen',
     unmarkedAreas:
         'Auch in einem unmarkierten Bereich können Metall, Rohre oder Leitungen liegen.',
-    method: 'Die Punkte wurden mit dem Magnetometer eines Handys gefunden, das Änderungen des Magnetfelds misst (in µT). Eisen und Stahl verändern es, und eine Leitung kann es pulsieren lassen, solange Strom fließt. Kupfer, Aluminium, Kunststoffrohre und stromlose Leitungen werden unter Umständen nicht erkannt. Die Stärke reicht von 0 bis 100 und gibt weder Tiefe noch Größe an. Ständer und Leitungswege sind aus den Punkten abgeleitet. Positionen ohne ≈ hat die scannende Person eingegeben.',
+    method: 'Die Punkte wurden mit dem Magnetometer eines Handys gefunden, das Änderungen des Magnetfelds misst (in µT). Eisen und Stahl verändern es, und eine Leitung kann es pulsieren lassen, solange Strom fließt. Kupfer, Aluminium, Kunststoffrohre und stromlose Leitungen werden unter Umständen nicht erkannt, und gemessen wurde nur dort, wo das Handy war. Ein unmarkierter Bereich sagt daher nichts aus. Die Stärke reicht von 0 bis 100 und gibt weder Tiefe noch Größe an. Ständer und Leitungswege sind aus den Punkten abgeleitet. Positionen ohne ≈ hat die scannende Person eingegeben.',
     csv: {
         failed: 'Die Punkte konnten nicht exportiert werden. Versuche es noch einmal.',
         position: 'Position',

@@ -20,13 +20,16 @@ export const report = {
     disclaimer:
         'Estimate only. Not a certified tester, stud finder, safety device or inspection instrument.\nCheck with certified tools before drilling, cutting or electrical work.',
     poweredLine: 'Possible powered line (estimate)',
+    cameraPosition:
+        'Distance derived from a photo. It is wrong unless the photo spans the whole wall.',
     mergedPoints: 'More points here',
     walkedRoom: 'Wall lengths were counted in steps and are approximate.',
     unlabelledWalls: 'Not labelled in the plan – {{walls}}',
     notes: 'Notes',
     points: 'Points',
     noPoints: 'No points have been saved in this room.',
-    pointsCaption: 'Left corner as seen from inside the room · ≈ approximate',
+    pointsCaption:
+        'Left corner as seen from inside the room · height above the floor · ≈ approximate',
     columns: {
         number: 'No.',
         wall: 'Wall',
@@ -37,13 +40,14 @@ export const report = {
         mode: 'Mode',
         time: 'Time',
     },
-    wallCaption: '{{size}}, seen from inside · distances in {{unit}}',
+    wallCaption:
+        '{{size}}, seen from inside · distances and heights in {{unit}}',
     photos: 'Photos',
     missingPhoto: 'Photo unavailable',
     methodTitle: 'Method and limits',
     unmarkedAreas:
         'An unmarked area is not known to be free of metal, pipes or cables.',
-    method: 'The points were found with a phone’s magnetometer, which reads changes in the magnetic field (in µT). Iron and steel change it, and a cable may make it pulse while current flows. Copper, aluminium, plastic pipes and unpowered wires may not be detected. Strength runs from 0 to 100 and gives neither depth nor size. Studs and cable routes are inferred from the points. Positions without ≈ were typed in by the person who scanned.',
+    method: 'The points were found with a phone’s magnetometer, which reads changes in the magnetic field (in µT). Iron and steel change it, and a cable may make it pulse while current flows. Copper, aluminium, plastic pipes and unpowered wires may not be detected, and only the places that the phone passed were measured, so an unmarked area is not known to be free. Strength runs from 0 to 100 and gives neither depth nor size. Studs and cable routes are inferred from the points. Positions without ≈ were typed in by the person who scanned.',
     csv: {
         failed: 'Could not export the points. Try again.',
         position: 'Position',
