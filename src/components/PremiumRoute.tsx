@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePremiumGate } from '../context/PremiumProvider'
@@ -17,6 +18,12 @@ export function PremiumRoute({ children }: Props): ReactNode {
     const { t } = useTranslation()
     const { isPremium, runPremiumAction } = usePremiumGate()
     const [isUnlocked, setIsUnlocked] = useState(isPremium)
+    const isFocused = useIsFocused()
+
+    // A pending payment can complete after the Paywall has closed and discarded its action.
+    if (isPremium && isFocused && !isUnlocked) {
+        setIsUnlocked(true)
+    }
 
     function requestAccess(): void {
         runPremiumAction(() => {
@@ -26,10 +33,14 @@ export function PremiumRoute({ children }: Props): ReactNode {
 
     const requestAccessOnEntry = useEffectEvent(requestAccess)
     useEffect(() => {
-        if (!isUnlocked) requestAccessOnEntry()
+        if (!isUnlocked) {
+            requestAccessOnEntry()
+        }
     }, [isUnlocked])
 
-    if (isUnlocked) return <>{children}</>
+    if (isUnlocked) {
+        return <>{children}</>
+    }
 
     return (
         <Screen>

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, jest } from '@jest/globals'
+import { describe, expect, it, jest } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import { createFreeEntitlement, type Entitlement } from '../domain/entitlement'
 import { advanceTime, renderApp, restartApp } from '../test/renderApp'
@@ -23,10 +23,9 @@ function launchOffline(url: string, remainingMs: number) {
     })
 }
 
-// Discards the system time that a test has set.
-afterEach(() => {
-    jest.useRealTimers()
-})
+function launchWithSlowStore() {
+    return renderApp({ url: '/rooms', controls: { storeResponse: 'slow' } })
+}
 
 describe('the gate', () => {
     it('opens the Paywall for a free user', async () => {
@@ -60,10 +59,7 @@ describe('the gate', () => {
     })
 
     it('opens one Paywall for two taps while the store is slow', async () => {
-        const { getPathname, pressButton } = await renderApp({
-            url: '/rooms',
-            controls: { storeResponse: 'slow' },
-        })
+        const { getPathname, pressButton } = await launchWithSlowStore()
         await pressButton('New room')
         await pressButton('New room')
         await advanceTime(2000)
@@ -71,6 +67,29 @@ describe('the gate', () => {
         await pressButton('Close')
 
         expect(getPathname()).toBe('/rooms')
+    })
+
+    it('does not reopen a closed Paywall for an earlier second tap', async () => {
+        const { getPathname, pressButton } = await launchWithSlowStore()
+        await pressButton('New room')
+        await advanceTime(1000)
+        await pressButton('New room')
+        await advanceTime(1000)
+        await pressButton('Close')
+
+        await advanceTime(2000)
+
+        expect(getPathname()).toBe('/rooms')
+    })
+
+    it('opens no Paywall when the user leaves while the store is slow', async () => {
+        const view = await launchWithSlowStore()
+        await view.pressButton('New room')
+        await view.openTab('Settings')
+
+        await advanceTime(2000)
+
+        expect(view.getPathname()).toBe('/settings')
     })
 
     it('trusts the cache offline until expiresAt', async () => {
@@ -90,6 +109,15 @@ describe('the gate', () => {
         expect(screen.getByText('Keep what you find')).toBeOnTheScreen()
     })
 
+    it('keeps blocking when the clock is set back after the expiry', async () => {
+        const view = await launchOffline('/rooms', -HOUR_MS)
+        jest.setSystemTime(Date.now() - 2 * HOUR_MS)
+
+        await view.pressButton('New room')
+
+        expect(view.getPathname()).toBe('/paywall')
+    })
+
     it('skips the Paywall when the store has renewed an expired subscription', async () => {
         const { getPathname, pressButton, services } = await renderApp({
             url: '/rooms',
@@ -106,11 +134,23 @@ describe('the gate', () => {
 })
 
 describe('PremiumRoute', () => {
-    it('opens the Paywall when a free user follows a link', async () => {
-        const { getPathname } = await renderApp({ url: '/room/new' })
+    it.each([
+        '/camera-spots',
+        '/pinpoint',
+        '/sensor-position',
+        '/save-point',
+        '/room/new',
+        '/room/room-1/edit',
+        '/room/room-1/report',
+        '/room/room-1/point/point-1',
+    ])(
+        'opens the Paywall when a free user follows a link to %s',
+        async (url) => {
+            const { getPathname } = await renderApp({ url })
 
-        expect(getPathname()).toBe('/paywall')
-    })
+            expect(getPathname()).toBe('/paywall')
+        },
+    )
 
     it('stays locked when the user closes the Paywall', async () => {
         const { pressButton } = await renderApp({ url: '/room/new' })
@@ -124,6 +164,16 @@ describe('PremiumRoute', () => {
         const { pressButton } = await renderApp({ url: '/room/new' })
 
         await pressButton('Start free trial')
+
+        expect(screen.getByLabelText('Name')).toBeOnTheScreen()
+    })
+
+    it('shows the screen when a payment completes after the Paywall has closed', async () => {
+        const view = await renderApp({ url: '/room/new' })
+        await view.pressButton('Close')
+
+        await view.setControls({ subscription: 'active' })
+        await advanceTime(200)
 
         expect(screen.getByLabelText('Name')).toBeOnTheScreen()
     })

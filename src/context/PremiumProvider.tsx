@@ -1,6 +1,12 @@
-import { useRouter } from 'expo-router'
+import { useNavigation, useRouter } from 'expo-router'
 import pTimeout from 'p-timeout'
-import { createContext, useEffect, useState, type ReactNode } from 'react'
+import {
+    createContext,
+    useEffect,
+    useRef,
+    useState,
+    type ReactNode,
+} from 'react'
 import { hasPremium, type Entitlement } from '../domain/entitlement'
 import { useIsPremium } from '../store/entitlementHooks'
 import { receiveEntitlement } from '../store/entitlementSlice'
@@ -9,7 +15,7 @@ import { useAppDispatch, useAppStore } from '../store/hooks'
 import { useServices } from './ServicesContext'
 import { useRequiredContext } from './useRequiredContext'
 
-/** How long the gate waits for a refresh. A later answer with premium closes the Paywall. */
+/** How long the gate waits for a refresh. A later response with premium closes the Paywall. */
 const REFRESH_TIMEOUT_MS = 2000
 
 type PremiumAction = () => unknown
@@ -55,7 +61,9 @@ function createGateController(
         settleDeferredAction: () => {
             const action = deferredAction
             deferredAction = null
-            if (hasPremiumNow()) action?.()
+            if (hasPremiumNow()) {
+                action?.()
+            }
         },
     }
 }
@@ -71,7 +79,9 @@ export function PremiumProvider({ children }: Props): ReactNode {
     useEffect(() => {
         void store.dispatch(refreshEntitlement())
         return appState.subscribe((state) => {
-            if (state === 'active') void store.dispatch(refreshEntitlement())
+            if (state === 'active') {
+                void store.dispatch(refreshEntitlement())
+            }
         })
     }, [appState, store])
 
@@ -92,21 +102,35 @@ export function usePremiumGate(): PremiumGate {
     const isPremium = useIsPremium()
     const dispatch = useAppDispatch()
     const router = useRouter()
+    const navigation = useNavigation()
+    const isRefreshingRef = useRef(false)
 
-    /** Asks the store first, because the subscription may have renewed since it was cached. */
-    async function requestPremium(): Promise<void> {
+    /** Queries the store first, because the subscription may have renewed since it was cached. */
+    async function requestPremium(action: PremiumAction): Promise<void> {
+        isRefreshingRef.current = true
         await pTimeout(dispatch(refreshEntitlement()), {
             milliseconds: REFRESH_TIMEOUT_MS,
             message: false,
         })
-        if (controller.hasPremiumNow()) controller.settleDeferredAction()
-        else router.navigate('/paywall')
+        isRefreshingRef.current = false
+
+        if (!navigation.isFocused()) {
+            return
+        }
+        if (controller.hasPremiumNow()) {
+            action()
+        } else {
+            controller.deferAction(action)
+            router.navigate('/paywall')
+        }
     }
 
     function runPremiumAction(action: PremiumAction): void {
-        controller.deferAction(action)
-        if (controller.hasPremiumNow()) controller.settleDeferredAction()
-        else void requestPremium()
+        if (controller.hasPremiumNow()) {
+            action()
+        } else if (!isRefreshingRef.current) {
+            void requestPremium(action)
+        }
     }
 
     return { isPremium, runPremiumAction }

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, jest } from '@jest/globals'
+import { describe, expect, it, jest } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import {
     createFreeEntitlement,
@@ -22,11 +22,6 @@ function openSettings(overrides: Partial<Entitlement> = {}) {
         },
     })
 }
-
-// Discards the system time that a test has set.
-afterEach(() => {
-    jest.useRealTimers()
-})
 
 describe('SubscriptionCard', () => {
     it.each([

@@ -21,8 +21,11 @@ export function SubscriptionCard(): ReactNode {
     const { title, description } = useSubscriptionSummary()
 
     function handlePress(): void {
-        if (isPremium) openUrl(billing.managementUrl)
-        else router.navigate('/paywall')
+        if (isPremium) {
+            openUrl(billing.managementUrl)
+        } else {
+            router.navigate('/paywall')
+        }
     }
 
     return (
