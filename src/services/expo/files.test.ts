@@ -34,6 +34,13 @@ describe('createFileService', () => {
         ).resolves.toBeUndefined()
     })
 
+    it('writes a string as UTF-8, including its byte order mark', async () => {
+        const uri = await files.writeFile('temporary', 'points.csv', '\ufeffü')
+        expect([...(await files.readBytes(uri, 0, 10))]).toEqual([
+            0xef, 0xbb, 0xbf, 0xc3, 0xbc,
+        ])
+    })
+
     it('copies over an existing file', async () => {
         await files.writeFile('temporary', 'report.pdf', 'old')
         const sourceUri = await files.writeFile(

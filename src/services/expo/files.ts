@@ -5,7 +5,8 @@ import {
     Paths,
     type FileHandle,
 } from 'expo-file-system'
-import type { AppDirectory, FileService } from '../files'
+import { strToU8 } from 'fflate'
+import type { AppDirectory, FileService, WriteChunk } from '../files'
 
 /** The app's own directory in the cache, followed by those that Expo modules write to. */
 const CACHE_DIRECTORY_NAMES = [
@@ -23,7 +24,7 @@ function getDirectory(directory: AppDirectory): Directory {
     )
 }
 
-function deleteIfPresent(entry: File | Directory): void {
+export function deleteIfPresent(entry: File | Directory): void {
     if (entry.exists) {
         entry.delete()
     }
@@ -60,6 +61,23 @@ export async function withFileHandle<Result>(
     }
 }
 
+/**
+ * Writes through a file handle, which rejects on a full disk. There, `File.write` ignores a partial
+ * write on Android, and with `append` it raises an uncatchable exception on iOS.
+ */
+async function writeChunks(
+    directory: AppDirectory,
+    fileName: string,
+    produceChunks: (writeChunk: WriteChunk) => Promise<void>,
+): Promise<string> {
+    const file = prepareDestination(directory, fileName)
+    file.create()
+    await withFileHandle(file, FileMode.WriteOnly, (handle) =>
+        produceChunks((chunk) => handle.writeBytes(chunk)),
+    )
+    return file.uri
+}
+
 export function createFileService(): FileService {
     return {
         getUri: (directory, fileName) =>
@@ -78,20 +96,13 @@ export function createFileService(): FileService {
                 handle.offset = offset
                 return handle.readBytes(byteCount)
             }),
-        writeFile: async (directory, fileName, content) => {
-            const file = prepareDestination(directory, fileName)
-            await file.write(content)
-            return file.uri
-        },
-        // File.write with `append` uses an iOS API that raises an uncatchable exception on a full disk.
-        writeChunks: async (directory, fileName, produceChunks) => {
-            const file = prepareDestination(directory, fileName)
-            file.create()
-            await withFileHandle(file, FileMode.WriteOnly, (handle) =>
-                produceChunks((chunk) => handle.writeBytes(chunk)),
-            )
-            return file.uri
-        },
+        writeFile: (directory, fileName, content) =>
+            writeChunks(directory, fileName, (writeChunk) =>
+                writeChunk(
+                    typeof content === 'string' ? strToU8(content) : content,
+                ),
+            ),
+        writeChunks,
         copyFile: async (sourceUri, directory, fileName) => {
             const file = prepareDestination(directory, fileName)
             await new File(sourceUri).copy(file)

@@ -27,6 +27,15 @@ function mockPickedDirectory(name: string) {
     return directory
 }
 
+async function mockPickedFile() {
+    const { uri } = await createReportFile()
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+        canceled: false,
+        assets: [{ uri, name: 'backup.zip', lastModified: 0 }],
+    })
+    return new File(uri)
+}
+
 describe('shareFile', () => {
     it('passes the MIME type for Android and the UTI for iOS', async () => {
         const file = await createReportFile()
@@ -89,18 +98,24 @@ describe('pickZipFile', () => {
         expect(await sharing.pickZipFile()).toBeNull()
     })
 
-    it('lets the picker copy the file on iOS, and copies it itself on Android', async () => {
-        const { uri } = await createReportFile()
-        jest.mocked(getDocumentAsync).mockResolvedValue({
-            canceled: false,
-            assets: [{ uri, name: 'backup.zip', lastModified: 0 }],
-        })
-        const isIos = Platform.OS === 'ios'
-        expect(await sharing.pickZipFile()).toBe(
-            isIos ? uri : `${Paths.cache.uri}temporary/picked.zip`,
-        )
+    it('disables the cache copy of the picker', async () => {
+        await mockPickedFile()
+        await sharing.pickZipFile()
         expect(getDocumentAsync).toHaveBeenLastCalledWith(
-            expect.objectContaining({ copyToCacheDirectory: isIos }),
+            expect.objectContaining({ copyToCacheDirectory: false }),
         )
+    })
+
+    it('returns a file in the temporary directory', async () => {
+        await mockPickedFile()
+        expect(await sharing.pickZipFile()).toBe(
+            `${Paths.cache.uri}temporary/picked.zip`,
+        )
+    })
+
+    it('moves the copy that iOS returns, and retains the original that Android returns', async () => {
+        const pickedFile = await mockPickedFile()
+        await sharing.pickZipFile()
+        expect(pickedFile.exists).toBe(Platform.OS === 'android')
     })
 })

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 import { z } from 'zod'
 import type { SharedFile, SharingService } from '../sharing'
-import { prepareDestination, withFileHandle } from './files'
+import { deleteIfPresent, prepareDestination, withFileHandle } from './files'
 
 const COPY_CHUNK_BYTES = 1024 * 1024
 
@@ -63,6 +63,19 @@ function copyContent(source: File, destination: File): Promise<void> {
     )
 }
 
+/** Awaits `writing`, and deletes the partial `destination` if it rejects. */
+async function deleteOnFailure(
+    destination: File,
+    writing: Promise<void>,
+): Promise<void> {
+    try {
+        await writing
+    } catch (error) {
+        deleteIfPresent(destination)
+        throw error
+    }
+}
+
 export function createSharingService(): SharingService {
     return {
         shareFile: ({ uri, fileName, mimeType }) =>
@@ -81,31 +94,31 @@ export function createSharingService(): SharingService {
                 findUnusedFileName(directory, fileName),
                 mimeType,
             )
-            try {
-                await copyContent(new File(uri), destination)
-            } catch (error) {
-                destination.delete()
-                throw error
-            }
+            await deleteOnFailure(
+                destination,
+                copyContent(new File(uri), destination),
+            )
             return 'saved'
         },
         pickZipFile: async () => {
-            // Android's picker copies on the main thread, whereas File.copy runs in the background.
-            const copyToCacheDirectory = Platform.OS !== 'android'
+            // Both platforms would make the cache copy on the main thread.
             const result = await getDocumentAsync({
                 type: ZIP_MIME_TYPES,
-                copyToCacheDirectory,
+                copyToCacheDirectory: false,
             })
             if (result.canceled) {
                 return null
             }
-            const [{ uri }] = result.assets
-            if (copyToCacheDirectory) {
-                return uri
-            }
-            const copy = prepareDestination('temporary', 'picked.zip')
-            await new File(uri).copy(copy)
-            return copy.uri
+            const source = new File(result.assets[0].uri)
+            const destination = prepareDestination('temporary', 'picked.zip')
+            // iOS returns a copy in tmp/, which would outlast "Delete all data". Android returns the original.
+            await deleteOnFailure(
+                destination,
+                Platform.OS === 'ios'
+                    ? source.move(destination)
+                    : source.copy(destination),
+            )
+            return destination.uri
         },
     }
 }
