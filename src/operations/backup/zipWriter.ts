@@ -1,8 +1,15 @@
+import { clamp } from 'date-fns/clamp'
 import { Zip, ZipPassThrough } from 'fflate'
 import type { WriteChunk } from '../../services/files'
 
 /** The bytes whose checksum is computed between two writes, during which the JS thread is busy. */
 const CHUNK_BYTES = 64 * 1024
+
+/** fflate throws for a modification time outside this range, which a wrong clock can report. */
+const MODIFICATION_TIME_RANGE = {
+    start: Date.UTC(1980, 0, 2),
+    end: Date.UTC(2099, 11, 30),
+}
 
 export interface ZipWriter {
     addEntry(name: string, content: Uint8Array): Promise<void>
@@ -32,6 +39,7 @@ export function createZipWriter(writeChunk: WriteChunk): ZipWriter {
     return {
         addEntry: async (name, content) => {
             const entry = new ZipPassThrough(name)
+            entry.mtime = clamp(new Date(), MODIFICATION_TIME_RANGE)
             zip.add(entry)
             let offset = 0
             do {
