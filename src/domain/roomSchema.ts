@@ -1,16 +1,30 @@
+/**
+ * The stored form of a room, which saving, backing up and restoring all enforce. A stricter rule
+ * here would reject existing rooms and backups, so rules for new input belong elsewhere.
+ */
 import { z } from 'zod'
-import { validateCorners } from './geometry/validateCorners'
+import { computeDistanceCm } from './geometry/plan'
 import {
+    MAX_CORNER_COUNT,
     MAX_POINT_COUNT,
     MAX_POINT_NOTE_LENGTH,
     MAX_ROOM_NAME_LENGTH,
     MAX_ROOM_NOTES_LENGTH,
+    type PlanPosition,
     type ScanPoint,
     type StoredRoom,
 } from './room'
 import { scanModeSchema } from './settings'
 import { StorageError, type StorageErrorCode } from './storageError'
 
+// These bounds are far wider than the editor's. They only exclude rooms that cannot be drawn.
+const MIN_STORED_WALL_LENGTH_CM = 1
+const MAX_STORED_LENGTH_CM = 1_000_000
+
+const coordinateSchema = z
+    .number()
+    .min(-MAX_STORED_LENGTH_CM)
+    .max(MAX_STORED_LENGTH_CM)
 const identifierSchema = z.string().regex(/^[\w.:-]{1,64}$/)
 const fractionSchema = z.number().min(0).max(1)
 
@@ -28,7 +42,7 @@ const roomSchema = z.object({
     id: identifierSchema,
     name: roomNameSchema,
     notes: textSchema.max(MAX_ROOM_NOTES_LENGTH),
-    ceilingHeightCm: z.number().positive().nullable(),
+    ceilingHeightCm: coordinateSchema.positive().nullable(),
     isApproximate: z.boolean(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
@@ -38,17 +52,17 @@ const cornerSchema = z.object({
     id: identifierSchema,
     roomId: identifierSchema,
     index: z.int(),
-    xCm: z.number(),
-    yCm: z.number(),
+    xCm: coordinateSchema,
+    yCm: coordinateSchema,
 })
 
 export const scanPointSchema: z.ZodType<ScanPoint> = z.object({
     id: identifierSchema,
     roomId: identifierSchema,
     pointNumber: z.int32().positive(),
-    xCm: z.number(),
-    yCm: z.number(),
-    heightCm: z.number().nonnegative().nullable(),
+    xCm: coordinateSchema,
+    yCm: coordinateSchema,
+    heightCm: coordinateSchema.nonnegative().nullable(),
     wallLabel: identifierSchema.nullable(),
     wallStartCornerId: identifierSchema.nullable(),
     positionSource: z.enum(['typed', 'tapped', 'camera']),
@@ -62,6 +76,14 @@ export const scanPointSchema: z.ZodType<ScanPoint> = z.object({
     screenY: fractionSchema.nullable(),
     createdAt: timestampSchema,
 })
+
+function hasDrawableWalls(corners: PlanPosition[]): boolean {
+    return corners.every(
+        (corner, index) =>
+            computeDistanceCm(corner, corners[(index + 1) % corners.length]) >=
+            MIN_STORED_WALL_LENGTH_CM,
+    )
+}
 
 function hasUniqueIds(rows: { id: string }[]): boolean {
     return new Set(rows.map((row) => row.id)).size === rows.length
@@ -100,22 +122,23 @@ function hasIncreasingPointNumbers({
     )
 }
 
-/** The rules for a stored room. Saving and restoring share them, so every saved room is restorable. */
 export const storedRoomSchema: z.ZodType<StoredRoom> = z
     .object({
         room: roomSchema,
         corners: z
             .array(cornerSchema)
+            .min(3)
+            .max(MAX_CORNER_COUNT)
             .refine(
-                (corners) => validateCorners(corners) === null,
-                'corners must form a valid outline',
+                hasDrawableWalls,
+                `Each wall must be >= ${MIN_STORED_WALL_LENGTH_CM} cm long`,
             ),
         points: z.array(scanPointSchema).max(MAX_POINT_COUNT),
         lastPointNumber: z.int32().nonnegative(),
     })
     .refine(
         hasConsistentCorners,
-        'corners must have unique ids, the id of the room and consecutive indexes',
+        'corners must have unique ids, the id of the room and consecutive indices',
     )
     .refine(
         hasConsistentPoints,

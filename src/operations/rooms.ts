@@ -11,6 +11,7 @@ import {
     selectRoomSummaries,
     selectStoredRoom,
 } from '../db/storedRooms'
+import { validateCorners } from '../domain/geometry/validateCorners'
 import {
     MAX_ROOM_COUNT,
     type Corner,
@@ -103,6 +104,13 @@ export function saveRoom(
 ): Promise<RoomDetail> {
     const { room, corners } = request
     return storage.runSnapshotTransaction(async (connection) => {
+        const outlineError = validateCorners(corners)
+        if (outlineError) {
+            throw new StorageError(
+                'invalidData',
+                `corners must form a valid outline, got ${outlineError.code}`,
+            )
+        }
         const previous = await selectStoredRoom(connection, room.id)
         if (!previous) {
             assertWithinLimit(

@@ -168,6 +168,11 @@ describe('an invalid file', () => {
             () => editEntry('rooms/2.json', '"xCm":600', '"xCm":0'),
         ],
         [
+            'has a coordinate of 1e300 cm',
+            'corruptBackup',
+            () => editEntry('rooms/2.json', '"xCm":600', '"xCm":1e300'),
+        ],
+        [
             'has rows of another room',
             'corruptBackup',
             () =>
