@@ -1,10 +1,10 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
 import { expect } from '@playwright/test'
 import { unzipSync } from 'fflate'
 import { createDemoRooms } from '../dev/demo/demoRooms'
 import { chooseBackup, downloadBackup } from './support/backup'
 import { test } from './support/test'
-import { readFileSync } from 'node:fs'
-import { join } from 'node:path'
 
 const BACKUP = readFileSync(
     join(__dirname, '../src/test/fixtures/backup-v1.zip'),

@@ -67,6 +67,7 @@ test('restoring', async ({
     await page.getByText(t('backup.restore.restored', { count: 3 })).waitFor()
     await captureScreen('backup-restore-done')
 
+    await page.reload()
     await chooseBackup(page, t, backup)
     await page.getByText(t('backup.plan.emptyTitle')).waitFor()
     await captureScreen('backup-restore-up-to-date')

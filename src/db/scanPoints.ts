@@ -91,6 +91,18 @@ export async function countScanPoints(
     return count
 }
 
+/** Returns true if each of `pointIds` is the id of a point in some room. */
+export async function hasAllScanPoints(
+    connection: DatabaseConnection,
+    pointIds: string[],
+): Promise<boolean> {
+    const rows = await connection.selectRows(
+        `SELECT DISTINCT id FROM scanPoints WHERE id IN (${pointIds.map(() => '?').join()})`,
+        pointIds,
+    )
+    return rows.length === pointIds.length
+}
+
 /** A room without points has no entry in the result. */
 export async function countScanPointsByRoomId(
     connection: DatabaseConnection,

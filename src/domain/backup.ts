@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { MAX_ROOM_COUNT, type Room } from './room'
+import { MAX_ROOM_COUNT } from './room'
 import { parseOrThrow, timestampSchema } from './roomSchema'
 import { assertWithinLimit } from './storageError'
 
@@ -22,27 +22,9 @@ const manifestHeaderSchema = z.object({
 const manifestSchema = manifestHeaderSchema.extend({
     createdAt: timestampSchema,
     roomCount: z.int().min(0).max(MAX_ROOM_COUNT),
-    /** The snapshots that points refer to, but whose files were missing during the backup. */
-    missingSnapshotNames: z.array(z.string()),
 })
 
 export type BackupManifest = z.infer<typeof manifestSchema>
-
-export type RestoreAction = 'add' | 'replace' | 'skipOlder' | 'skipUnchanged'
-
-export interface PlannedRoom {
-    id: string
-    name: string
-    action: RestoreAction
-}
-
-/** The effect of restoring a backup. */
-export interface RestorePlan {
-    backupCreatedAt: string
-    rooms: PlannedRoom[]
-    /** The number of stored points that the replacements of their rooms lack. */
-    removedPointCount: number
-}
 
 export function getRoomEntryName(roomIndex: number): string {
     return `rooms/${roomIndex + 1}.json`
@@ -52,10 +34,13 @@ export function getSnapshotEntryName(snapshotName: string): string {
     return `photos/${snapshotName}`
 }
 
-export function createManifest(
-    fields: Omit<BackupManifest, 'format' | 'version'>,
-): BackupManifest {
-    return { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...fields }
+export function createManifest(roomCount: number, date: Date): BackupManifest {
+    return {
+        format: BACKUP_FORMAT,
+        version: BACKUP_VERSION,
+        createdAt: date.toISOString(),
+        roomCount,
+    }
 }
 
 /** Throws a `StorageError` that distinguishes a foreign, a newer and a corrupt manifest. */
@@ -67,22 +52,4 @@ export function parseManifest(json: unknown): BackupManifest {
     )
     assertWithinLimit('newerBackup', version, BACKUP_VERSION)
     return parseOrThrow(manifestSchema, json, 'corruptBackup')
-}
-
-/** A room from a backup replaces `storedRoom`, which has the same id, only if it is newer. */
-export function chooseRestoreAction(
-    backupRoom: Room,
-    storedRoom: Room | undefined,
-): RestoreAction {
-    if (!storedRoom) {
-        return 'add'
-    }
-    if (backupRoom.updatedAt === storedRoom.updatedAt) {
-        return 'skipUnchanged'
-    }
-    return backupRoom.updatedAt > storedRoom.updatedAt ? 'replace' : 'skipOlder'
-}
-
-export function isRoomRestored({ action }: PlannedRoom): boolean {
-    return action === 'add' || action === 'replace'
 }

@@ -1,5 +1,6 @@
 import type { ScanMode } from './settings'
 
+// Stored rooms and backups rely on these limits, so none may ever decrease.
 export const MAX_ROOM_NAME_LENGTH = 60
 export const MAX_ROOM_NOTES_LENGTH = 2000
 export const MAX_POINT_NOTE_LENGTH = 500
@@ -123,4 +124,18 @@ export type PointChanges = Partial<
 /** Returns the distinct `snapshotUri` values of `points`. */
 export function listSnapshotNames(points: readonly ScanPoint[]): string[] {
     return [...new Set(points.flatMap((point) => point.snapshotUri ?? []))]
+}
+
+/** Replaces each `snapshotUri` with its value in `newNames`, or with null if it has none. */
+export function replaceSnapshotNames(
+    storedRoom: StoredRoom,
+    newNames: ReadonlyMap<string | null, string>,
+): StoredRoom {
+    return {
+        ...storedRoom,
+        points: storedRoom.points.map((point) => ({
+            ...point,
+            snapshotUri: newNames.get(point.snapshotUri) ?? null,
+        })),
+    }
 }

@@ -93,7 +93,12 @@ async function runWithFault(
         seeded.services,
         kind,
     )
-    const storage = await openRoomStorage(services)
+    // Sequential ids make the data of separate runs equal.
+    let idCount = 0
+    const storage = await openRoomStorage({
+        ...services,
+        system: { createId: () => `id-${idCount++}` },
+    })
     const photoUri = await writeTemporaryFile(storage, PHOTO_BYTES)
     const backupUri = await writeTemporaryFile(storage, backupBytes)
 

@@ -17,6 +17,7 @@ export interface StorageServices {
  */
 export interface RoomStorage {
     files: FileService
+    createId(): string
     createSnapshotName(): string
     runExclusive<Result>(task: DatabaseTask<Result>): Promise<Result>
     runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>
@@ -46,6 +47,7 @@ export async function openRoomStorage({
 
     return {
         files,
+        createId: () => system.createId(),
         createSnapshotName: () => `${system.createId()}.jpg`,
         runExclusive: (task) => enqueue(() => task(connection)),
         runTransaction: (task) =>

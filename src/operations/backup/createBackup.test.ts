@@ -11,10 +11,10 @@ describe('createBackup', () => {
     it('writes a zip with an entry for each room, each photo and the manifest', async () => {
         const bytes = await createBackupBytes(ROOMS.slice(0, 1))
         expect(Object.keys(unzipSync(bytes))).toEqual([
-            'rooms/1.json',
+            'wallgauss.json',
             'photos/room-1-photo-1.jpg',
             'photos/room-1-photo-2.jpg',
-            'wallgauss.json',
+            'rooms/1.json',
         ])
     })
 

@@ -13,18 +13,18 @@ import {
     getSnapshotEntryName,
     MANIFEST_ENTRY_NAME,
 } from '../../domain/backup'
-import { listSnapshotNames } from '../../domain/room'
+import {
+    listSnapshotNames,
+    replaceSnapshotNames,
+    type StoredRoom,
+} from '../../domain/room'
 import { parseOrThrow, storedRoomSchema } from '../../domain/roomSchema'
 import type { DatabaseConnection } from '../../services/database'
 import type { FileService } from '../../services/files'
 import type { SharedFile } from '../../services/sharing'
 import type { RoomStorage } from '../openRoomStorage'
 import { ignoreCleanupFailure } from '../snapshots'
-import {
-    createStepOptions,
-    reportProgress,
-    type ProgressOptions,
-} from './progress'
+import { runSteps, type ProgressOptions } from './progress'
 import { createZipWriter, type ZipWriter } from './zipWriter'
 
 export interface StorageTotals {
@@ -33,29 +33,30 @@ export interface StorageTotals {
     snapshotCount: number
 }
 
-/** Adds the snapshots whose files exist, and returns the names of the others. */
+/** Adds the snapshots of `storedRoom`, and returns it without the references to missing files. */
 async function writeSnapshots(
     zip: ZipWriter,
     files: FileService,
-    names: string[],
+    storedRoom: StoredRoom,
     options: ProgressOptions,
-): Promise<string[]> {
-    const missingNames: string[] = []
-    for (const [index, name] of names.entries()) {
-        reportProgress(options, index / names.length)
-        const uri = files.getUri('snapshots', name)
-        const size = await files.getSize(uri)
-        if (size === null) {
-            missingNames.push(name)
-        } else {
-            await zip.addEntry(
-                getSnapshotEntryName(name),
-                await files.readBytes(uri, 0, size),
-            )
-        }
-    }
-    reportProgress(options, 1)
-    return missingNames
+): Promise<StoredRoom> {
+    const writtenNames = new Map<string, string>()
+    await runSteps(
+        listSnapshotNames(storedRoom.points),
+        options,
+        async (name) => {
+            const uri = files.getUri('snapshots', name)
+            const size = await files.getSize(uri)
+            if (size !== null) {
+                await zip.addEntry(
+                    getSnapshotEntryName(name),
+                    await files.readBytes(uri, 0, size),
+                )
+                writtenNames.set(name, name)
+            }
+        },
+    )
+    return replaceSnapshotNames(storedRoom, writtenNames)
 }
 
 async function writeArchive(
@@ -65,29 +66,29 @@ async function writeArchive(
     options: ProgressOptions,
 ): Promise<void> {
     const rooms = await selectRooms(connection)
-    const missingSnapshotNames: string[] = []
-    for (const [index, { id }] of rooms.entries()) {
-        // Applying the schema of a restore guarantees that the file can be restored.
-        const storedRoom = parseOrThrow(
-            storedRoomSchema,
-            await selectStoredRoom(connection, id),
-        )
-        await zip.addEntry(
-            getRoomEntryName(index),
-            strToU8(JSON.stringify(storedRoom)),
-        )
-        const roomOptions = createStepOptions(options, index, rooms.length)
-        const snapshotNames = listSnapshotNames(storedRoom.points)
-        missingSnapshotNames.push(
-            ...(await writeSnapshots(zip, files, snapshotNames, roomOptions)),
-        )
-    }
-    const manifest = createManifest({
-        createdAt: new Date().toISOString(),
-        roomCount: rooms.length,
-        missingSnapshotNames,
-    })
+    const manifest = createManifest(rooms.length, new Date())
     await zip.addEntry(MANIFEST_ENTRY_NAME, strToU8(JSON.stringify(manifest)))
+    await runSteps(
+        [...rooms.entries()],
+        options,
+        async ([index, { id }], roomOptions) => {
+            // Applying the schema of a restore guarantees that the file can be restored.
+            const storedRoom = parseOrThrow(
+                storedRoomSchema,
+                await selectStoredRoom(connection, id),
+            )
+            const backupRoom = await writeSnapshots(
+                zip,
+                files,
+                storedRoom,
+                roomOptions,
+            )
+            await zip.addEntry(
+                getRoomEntryName(index),
+                strToU8(JSON.stringify(backupRoom)),
+            )
+        },
+    )
     await zip.close()
 }
 

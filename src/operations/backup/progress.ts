@@ -7,7 +7,7 @@ export interface ProgressOptions {
 }
 
 /** Reports `fraction`, or throws a `cancelled` error if the operation has been aborted. */
-export function reportProgress(
+function reportProgress(
     { onProgress, signal }: ProgressOptions,
     fraction: number,
 ): void {
@@ -17,15 +17,22 @@ export function reportProgress(
     onProgress?.(fraction)
 }
 
-/** Returns options that map the progress of one of `stepCount` equal steps to the overall progress. */
-export function createStepOptions(
-    { onProgress, signal }: ProgressOptions,
-    stepIndex: number,
-    stepCount: number,
-): ProgressOptions {
-    return {
-        signal,
-        onProgress: (fraction) =>
-            onProgress?.((stepIndex + fraction) / stepCount),
+/**
+ * Runs `runStep` for each item in turn, as equal parts of the progress. A step can report its own
+ * progress through `stepOptions`.
+ */
+export async function runSteps<Item>(
+    items: readonly Item[],
+    options: ProgressOptions,
+    runStep: (item: Item, stepOptions: ProgressOptions) => Promise<unknown>,
+): Promise<void> {
+    for (const [index, item] of items.entries()) {
+        reportProgress(options, index / items.length)
+        await runStep(item, {
+            signal: options.signal,
+            onProgress: (fraction) =>
+                options.onProgress?.((index + fraction) / items.length),
+        })
     }
+    reportProgress(options, 1)
 }

@@ -1,146 +1,125 @@
+import { range } from 'd3-array'
 import { countRooms } from '../../db/rooms'
-import { selectSnapshotNames } from '../../db/scanPoints'
+import { hasAllScanPoints, selectSnapshotNames } from '../../db/scanPoints'
 import { replaceStoredRoom, selectStoredRoom } from '../../db/storedRooms'
 import {
     chooseRestoreAction,
+    createDatedCopy,
+    isOlderVersion,
     isRoomRestored,
+    listForeignPointIds,
     type PlannedRoom,
+    type RestoreAction,
     type RestorePlan,
-} from '../../domain/backup'
+} from '../../domain/restorePlan'
 import {
     listSnapshotNames,
     MAX_ROOM_COUNT,
     MAX_SNAPSHOT_COUNT,
-    type ScanPoint,
+    replaceSnapshotNames,
     type StoredRoom,
 } from '../../domain/room'
 import { assertWithinLimit, StorageError } from '../../domain/storageError'
 import type { DatabaseConnection } from '../../services/database'
 import type { RoomStorage } from '../openRoomStorage'
 import { openBackup, type Backup } from './openBackup'
-import {
-    createStepOptions,
-    reportProgress,
-    type ProgressOptions,
-} from './progress'
+import { runSteps, type ProgressOptions } from './progress'
 
 export interface RestoreRequest extends ProgressOptions {
     uri: string
 }
 
-/** Receives the validated content of each room that is added or replaced. */
-interface RestoreTarget {
-    /** Resolves to the name under which the snapshot is stored. */
-    writeSnapshot(bytes: Uint8Array): Promise<string | null>
-    writeRoom(storedRoom: StoredRoom): Promise<void>
+/** A room from the backup, the stored room that has its id, and what to do with them. */
+interface RoomMatch {
+    backupRoom: StoredRoom
+    storedRoom: StoredRoom | null
+    action: RestoreAction
 }
 
-const DRY_RUN_TARGET: RestoreTarget = {
-    writeSnapshot: () => Promise.resolve(null),
-    writeRoom: () => Promise.resolve(),
-}
-
-function countRemovedPoints(
-    storedPoints: ScanPoint[],
-    backupPoints: ScanPoint[],
-): number {
-    const backupPointIds = new Set(backupPoints.map((point) => point.id))
-    return storedPoints.filter((point) => !backupPointIds.has(point.id)).length
-}
-
-/** Snapshots get new names, so no text from the backup becomes a path. */
-async function transferRoom(
-    backup: Backup,
+async function matchRoom(
+    connection: DatabaseConnection,
     backupRoom: StoredRoom,
-    target: RestoreTarget,
-    options: ProgressOptions,
-): Promise<void> {
-    const names = listSnapshotNames(backupRoom.points).filter(
-        (name) => !backup.manifest.missingSnapshotNames.includes(name),
-    )
-    const newNames = new Map<string | null, string | null>()
-    for (const [index, name] of names.entries()) {
-        reportProgress(options, index / names.length)
-        newNames.set(
-            name,
-            await target.writeSnapshot(await backup.readSnapshot(name)),
-        )
+): Promise<RoomMatch> {
+    const storedRoom = await selectStoredRoom(connection, backupRoom.room.id)
+    if (!storedRoom) {
+        return { backupRoom, storedRoom, action: 'add' }
     }
-    await target.writeRoom({
-        ...backupRoom,
-        points: backupRoom.points.map((point) => ({
-            ...point,
-            snapshotUri: newNames.get(point.snapshotUri) ?? null,
-        })),
-    })
+    const action = chooseRestoreAction(backupRoom, storedRoom)
+    // A copy retains its point ids, so a repeated restore finds them and adds no second copy.
+    const isSkippingNewPoints =
+        action === 'skipOlder' &&
+        !(await hasAllScanPoints(
+            connection,
+            listForeignPointIds(backupRoom, storedRoom),
+        ))
+    return {
+        backupRoom,
+        storedRoom,
+        action: isSkippingNewPoints ? 'keepBoth' : action,
+    }
 }
 
-async function transferBackup(
+/** Returns the rooms to write. Of two versions that are both kept, the newer retains the id. */
+function listRoomsToWrite(
+    storage: RoomStorage,
+    { backupRoom, storedRoom, action }: RoomMatch,
+): StoredRoom[] {
+    if (!storedRoom) {
+        return [backupRoom]
+    }
+    if (isOlderVersion(backupRoom, storedRoom)) {
+        return [createDatedCopy(backupRoom, storage.createId())]
+    }
+    const replacement = {
+        ...backupRoom,
+        lastPointNumber: Math.max(
+            backupRoom.lastPointNumber,
+            storedRoom.lastPointNumber,
+        ),
+    }
+    return action === 'keepBoth'
+        ? [replacement, createDatedCopy(storedRoom, storage.createId())]
+        : [replacement]
+}
+
+/** Validates every room and the limits, and passes each room that is not skipped to `visitRoom`. */
+async function visitBackupRooms(
     connection: DatabaseConnection,
     backup: Backup,
-    target: RestoreTarget,
     options: ProgressOptions,
+    visitRoom: (match: RoomMatch, options: ProgressOptions) => Promise<void>,
 ): Promise<RestorePlan> {
-    const { createdAt, roomCount } = backup.manifest
-    const storedRoomCount = await countRooms(connection)
     const rooms: PlannedRoom[] = []
-    let retainedSnapshotCount = (await selectSnapshotNames(connection)).length
-    let restoredSnapshotCount = 0
-    let removedPointCount = 0
+    let roomCount = await countRooms(connection)
+    let snapshotCount = (await selectSnapshotNames(connection)).length
 
-    for (let index = 0; index < roomCount; index++) {
-        const roomOptions = createStepOptions(options, index, roomCount)
-        const backupRoom = await backup.readRoom(index)
-        const { room, points } = backupRoom
-        if (rooms.some(({ id }) => id === room.id)) {
+    const roomIndices = range(backup.manifest.roomCount)
+    await runSteps(roomIndices, options, async (roomIndex, roomOptions) => {
+        const backupRoom = await backup.readRoom(roomIndex)
+        const { id, name } = backupRoom.room
+        if (rooms.some((room) => room.id === id)) {
             throw new StorageError(
                 'corruptBackup',
-                `Room id ${room.id} occurs twice`,
+                `Room id ${id} occurs twice`,
             )
         }
-        const stored = await selectStoredRoom(connection, room.id)
-        const plannedRoom = {
-            id: room.id,
-            name: room.name,
-            action: chooseRestoreAction(room, stored?.room),
-        }
+        const match = await matchRoom(connection, backupRoom)
+        const plannedRoom = { id, name, action: match.action }
         rooms.push(plannedRoom)
-        if (isRoomRestored(plannedRoom)) {
-            const storedPoints = stored?.points ?? []
-            removedPointCount += countRemovedPoints(storedPoints, points)
-            retainedSnapshotCount -= listSnapshotNames(storedPoints).length
-            restoredSnapshotCount += listSnapshotNames(points).length
-            assertWithinLimit(
-                'corruptBackup',
-                restoredSnapshotCount,
-                MAX_SNAPSHOT_COUNT,
-            )
-            const lastPointNumber = Math.max(
-                backupRoom.lastPointNumber,
-                stored?.lastPointNumber ?? 0,
-            )
-            await transferRoom(
-                backup,
-                { ...backupRoom, lastPointNumber },
-                target,
-                roomOptions,
-            )
+        if (!isRoomRestored(plannedRoom)) {
+            return
         }
-        reportProgress(roomOptions, 1)
-    }
-
-    const addedRooms = rooms.filter(({ action }) => action === 'add')
-    assertWithinLimit(
-        'roomLimit',
-        storedRoomCount + addedRooms.length,
-        MAX_ROOM_COUNT,
-    )
-    assertWithinLimit(
-        'snapshotLimit',
-        retainedSnapshotCount + restoredSnapshotCount,
-        MAX_SNAPSHOT_COUNT,
-    )
-    return { backupCreatedAt: createdAt, rooms, removedPointCount }
+        snapshotCount += listSnapshotNames(backupRoom.points).length
+        if (match.storedRoom && match.action === 'update') {
+            snapshotCount -= listSnapshotNames(match.storedRoom.points).length
+        } else {
+            roomCount += 1
+        }
+        assertWithinLimit('roomLimit', roomCount, MAX_ROOM_COUNT)
+        assertWithinLimit('snapshotLimit', snapshotCount, MAX_SNAPSHOT_COUNT)
+        await visitRoom(match, roomOptions)
+    })
+    return { backupCreatedAt: backup.manifest.createdAt, rooms }
 }
 
 /** Runs every check of `restoreBackup` and returns what it would do, without writing anything. */
@@ -150,8 +129,35 @@ export function planRestore(
 ): Promise<RestorePlan> {
     return storage.runExclusive(async (connection) => {
         const backup = await openBackup(storage.files, request.uri)
-        return transferBackup(connection, backup, DRY_RUN_TARGET, request)
+        return visitBackupRooms(connection, backup, request, (match, options) =>
+            runSteps(
+                listSnapshotNames(match.backupRoom.points),
+                options,
+                (name) => backup.readSnapshot(name),
+            ),
+        )
     })
+}
+
+/** Writes a room's snapshots under new names, so that no text from the backup becomes a path. */
+async function restoreSnapshots(
+    storage: RoomStorage,
+    backup: Backup,
+    backupRoom: StoredRoom,
+    options: ProgressOptions,
+): Promise<StoredRoom> {
+    const newNames = new Map<string, string>()
+    await runSteps(
+        listSnapshotNames(backupRoom.points),
+        options,
+        async (name) => {
+            const bytes = await backup.readSnapshot(name)
+            const newName = storage.createSnapshotName()
+            await storage.files.writeFile('snapshots', newName, bytes)
+            newNames.set(name, newName)
+        },
+    )
+    return replaceSnapshotNames(backupRoom, newNames)
 }
 
 /** Restores the backup at `uri` in one transaction. */
@@ -161,15 +167,24 @@ export function restoreBackup(
 ): Promise<RestorePlan> {
     return storage.runSnapshotTransaction(async (connection) => {
         const backup = await openBackup(storage.files, request.uri)
-        const target: RestoreTarget = {
-            writeSnapshot: async (bytes) => {
-                const fileName = storage.createSnapshotName()
-                await storage.files.writeFile('snapshots', fileName, bytes)
-                return fileName
+        return visitBackupRooms(
+            connection,
+            backup,
+            request,
+            async (match, options) => {
+                const backupRoom = await restoreSnapshots(
+                    storage,
+                    backup,
+                    match.backupRoom,
+                    options,
+                )
+                for (const room of listRoomsToWrite(storage, {
+                    ...match,
+                    backupRoom,
+                })) {
+                    await replaceStoredRoom(connection, room)
+                }
             },
-            writeRoom: (storedRoom) =>
-                replaceStoredRoom(connection, storedRoom),
-        }
-        return transferBackup(connection, backup, target, request)
+        )
     })
 }

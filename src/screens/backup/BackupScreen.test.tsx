@@ -18,6 +18,15 @@ function openScreen(controls?: Record<string, string>) {
     return renderApp({ url: '/backup', rooms: DEMO_ROOMS, controls })
 }
 
+async function cancelBackup() {
+    const app = await openScreen({ fileWrite: 'slow' })
+    await app.pressButton('Share')
+    await app.pressButton('Cancel')
+    await app.setControls({ fileWrite: 'ok' })
+    await advanceTime(100)
+    return app
+}
+
 async function pickBackup(bytes: Uint8Array, rooms: RoomDetail[] = []) {
     const app = await renderApp({ url: '/backup', rooms })
     app.services.sharing.setPickedFile(bytes)
@@ -61,12 +70,15 @@ describe('backing up', () => {
     })
 
     it('shares nothing after Cancel', async () => {
-        const app = await openScreen({ fileWrite: 'slow' })
-        await app.pressButton('Share')
-        await app.pressButton('Cancel')
-        await app.setControls({ fileWrite: 'ok' })
-        await advanceTime(100)
+        const app = await cancelBackup()
         expect(app.services.sharing.sharedFiles).toEqual([])
+    })
+
+    it('says that no backup was made after Cancel', async () => {
+        await cancelBackup()
+        expect(
+            screen.getByText('Cancelled. No backup was made.'),
+        ).toBeOnTheScreen()
     })
 })
 
@@ -77,6 +89,16 @@ describe('restoring', () => {
         expect(screen.getByText('Living room, Kitchen')).toBeOnTheScreen()
         expect(
             screen.getByText('3 rooms are skipped: already here'),
+        ).toBeOnTheScreen()
+    })
+
+    it('says that both versions of a conflicting room are kept', async () => {
+        const [{ room, ...content }] = DEMO_ROOMS
+        await pickBackup(backupBytes, [
+            { ...content, room: { ...room, notes: 'Edited here' } },
+        ])
+        expect(
+            screen.getByText('1 room differs: you keep both versions'),
         ).toBeOnTheScreen()
     })
 

@@ -56,7 +56,9 @@ export function CreateBackupPanel(): ReactNode {
                 await exportFile(result.data).catch(() => {
                     setErrorMessage(t('backup.errors.export'))
                 })
-            } else if (result.error.code !== 'cancelled') {
+            } else if (result.error.code === 'cancelled') {
+                showSnackbar(t('backup.create.cancelled'))
+            } else {
                 setErrorMessage(getErrorMessage(result.error))
             }
         })

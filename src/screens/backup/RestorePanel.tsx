@@ -9,15 +9,13 @@ import { Panel } from '../../components/Panel'
 import { SecondaryText } from '../../components/SecondaryText'
 import { useServices } from '../../context/ServicesContext'
 import { useSnackbar } from '../../context/SnackbarProvider'
-import {
-    isRoomRestored,
-    MAX_BACKUP_BYTES,
-    type RestorePlan,
-} from '../../domain/backup'
+import { MAX_BACKUP_BYTES } from '../../domain/backup'
+import { isRoomRestored, type RestorePlan } from '../../domain/restorePlan'
 import { useExclusiveAction } from '../../hooks/useExclusiveAction'
 import { useStorageErrorMessage } from '../../hooks/useStorageErrorMessage'
 import { ignoreCleanupFailure } from '../../operations/snapshots'
 import {
+    useGetStorageTotalsQuery,
     usePlanRestoreMutation,
     useRestoreBackupMutation,
 } from '../../store/roomsApi'
@@ -37,6 +35,7 @@ export function RestorePanel(): ReactNode {
     const { files, sharing } = useServices()
     const showSnackbar = useSnackbar()
     const getErrorMessage = useStorageErrorMessage()
+    const { data: totals } = useGetStorageTotalsQuery(undefined)
     const [planRestore] = usePlanRestoreMutation()
     const [restoreBackup] = useRestoreBackupMutation()
     const { isRunning, runExclusively } = useExclusiveAction()
@@ -48,7 +47,9 @@ export function RestorePanel(): ReactNode {
     function closeBackup(uri: string, error?: SerializedError): void {
         setPending(null)
         void ignoreCleanupFailure(files.deleteFile(uri))
-        if (error && error.code !== 'cancelled') {
+        if (error?.code === 'cancelled') {
+            showSnackbar(getErrorMessage(error))
+        } else if (error) {
             setErrorMessage(getErrorMessage(error))
         }
     }
@@ -97,7 +98,7 @@ export function RestorePanel(): ReactNode {
             />
             <View style={styles.action}>
                 <ActionButton
-                    variant="tonal"
+                    variant={totals?.roomCount === 0 ? 'filled' : 'tonal'}
                     icon="folder-open-outline"
                     label={t('backup.restore.choose')}
                     isBusy={isRunning}

@@ -1,25 +1,24 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { Icon, Text } from 'react-native-paper'
 import { AppDialog } from '../../components/AppDialog'
-import { IconCircle, type IconTone } from '../../components/IconCircle'
-import { InlineMessage } from '../../components/InlineMessage'
 import { SecondaryText } from '../../components/SecondaryText'
 import {
     isRoomRestored,
     type RestoreAction,
     type RestorePlan,
-} from '../../domain/backup'
+} from '../../domain/restorePlan'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useAppTheme } from '../../theme/theme'
 
-const ACTION_ICONS: { action: RestoreAction; icon: string; tone: IconTone }[] =
-    [
-        { action: 'replace', icon: 'swap-horizontal', tone: 'primary' },
-        { action: 'add', icon: 'plus', tone: 'primary' },
-        { action: 'skipOlder', icon: 'cellphone-check', tone: 'neutral' },
-        { action: 'skipUnchanged', icon: 'check', tone: 'neutral' },
-    ]
+const ACTION_ICONS: { action: RestoreAction; icon: string }[] = [
+    { action: 'add', icon: 'plus-circle-outline' },
+    { action: 'update', icon: 'update' },
+    { action: 'keepBoth', icon: 'content-copy' },
+    { action: 'skipOlder', icon: 'cellphone-check' },
+    { action: 'skipUnchanged', icon: 'check' },
+]
 
 interface Props {
     readonly plan: RestorePlan
@@ -33,6 +32,7 @@ export function RestorePlanDialog({
     onDismiss,
 }: Props): ReactNode {
     const { t } = useTranslation()
+    const { colors } = useAppTheme()
     const { formatDateTime } = useFormatters()
     const hasChanges = plan.rooms.some(isRoomRestored)
     const groups = ACTION_ICONS.map((group) => ({
@@ -56,16 +56,17 @@ export function RestorePlanDialog({
             dismissLabel={t(hasChanges ? 'common.cancel' : 'common.close')}
             onDismiss={onDismiss}
         >
-            {plan.removedPointCount > 0 && (
-                <InlineMessage
-                    text={t('backup.plan.removedPoints', {
-                        count: plan.removedPointCount,
-                    })}
-                />
-            )}
-            {groups.map(({ action, icon, tone, rooms }) => (
+            {groups.map(({ action, icon, rooms }) => (
                 <View key={action} accessible style={styles.group}>
-                    <IconCircle icon={icon} tone={tone} size={32} />
+                    <Icon
+                        source={icon}
+                        size={22}
+                        color={
+                            isRoomRestored(rooms[0])
+                                ? colors.primary
+                                : colors.outline
+                        }
+                    />
                     <View style={styles.text}>
                         <Text variant="titleSmall">
                             {t(`backup.plan.${action}`, {
@@ -75,6 +76,11 @@ export function RestorePlanDialog({
                         <SecondaryText>
                             {rooms.map((room) => room.name).join(', ')}
                         </SecondaryText>
+                        {action === 'keepBoth' && (
+                            <SecondaryText variant="bodySmall">
+                                {t('backup.plan.copyHint')}
+                            </SecondaryText>
+                        )}
                     </View>
                 </View>
             ))}

@@ -22,11 +22,12 @@ export const backup: typeof english = {
         share: 'Teilen',
         shareHint: 'Sendet ein Backup an eine andere App',
         saved: 'Backup gespeichert',
+        cancelled: 'Abgebrochen. Es wurde kein Backup erstellt.',
     },
     restore: {
         title: 'Wiederherstellen',
         description:
-            'Du siehst vorher, was sich ändert. Neuere Räume auf diesem Handy werden nie überschrieben.',
+            'Du siehst vorher, was dazukommt. Räume, Punkte und Fotos auf diesem Handy bleiben erhalten.',
         choose: 'Backup-Datei wählen',
         sizeLimit: 'Zip-Dateien bis {{gigabytes, number}} GB',
         restored_one: '{{count}} Raum wiederhergestellt',
@@ -47,9 +48,12 @@ export const backup: typeof english = {
         confirm: 'Einspielen',
         add_one: '{{count}} Raum wird hinzugefügt',
         add_other: '{{count}} Räume werden hinzugefügt',
-        replace_one: '{{count}} Raum wird durch seine neuere Version ersetzt',
-        replace_other:
-            '{{count}} Räume werden durch ihre neueren Versionen ersetzt',
+        update_one: '{{count}} Raum wird aktualisiert',
+        update_other: '{{count}} Räume werden aktualisiert',
+        keepBoth_one: '{{count}} Raum weicht ab: Du behältst beide Versionen',
+        keepBoth_other:
+            '{{count}} Räume weichen ab: Du behältst beide Versionen',
+        copyHint: 'Die ältere Version trägt ihr Datum im Namen.',
         skipOlder_one:
             '{{count}} Raum wird übersprungen: auf diesem Handy neuer',
         skipOlder_other:
@@ -57,10 +61,6 @@ export const backup: typeof english = {
         skipUnchanged_one: '{{count}} Raum wird übersprungen: schon vorhanden',
         skipUnchanged_other:
             '{{count}} Räume werden übersprungen: schon vorhanden',
-        removedPoints_one:
-            'Beim Ersetzen wird {{count}} Punkt gelöscht, der nicht im Backup ist.',
-        removedPoints_other:
-            'Beim Ersetzen werden {{count, number}} Punkte gelöscht, die nicht im Backup sind.',
     },
     errors: {
         create: 'Backup nicht erstellt',

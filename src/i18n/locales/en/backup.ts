@@ -20,11 +20,12 @@ export const backup = {
         share: 'Share',
         shareHint: 'Sends a backup to another app',
         saved: 'Backup saved',
+        cancelled: 'Cancelled. No backup was made.',
     },
     restore: {
         title: 'Restore',
         description:
-            'First you see what will change. A room that is newer on this phone is never overwritten.',
+            'First you see what will be added. No room, point or photo on this phone is lost.',
         choose: 'Choose backup file',
         sizeLimit: 'Zip files of up to {{gigabytes, number}} GB',
         restored_one: '{{count}} room restored',
@@ -45,17 +46,15 @@ export const backup = {
         confirm: 'Restore',
         add_one: '{{count}} room will be added',
         add_other: '{{count}} rooms will be added',
-        replace_one: '{{count}} room will be replaced by its newer version',
-        replace_other:
-            '{{count}} rooms will be replaced by their newer versions',
+        update_one: '{{count}} room will be updated',
+        update_other: '{{count}} rooms will be updated',
+        keepBoth_one: '{{count}} room differs: you keep both versions',
+        keepBoth_other: '{{count}} rooms differ: you keep both versions',
+        copyHint: 'The older version gets its date after its name.',
         skipOlder_one: '{{count}} room is skipped: newer on this phone',
         skipOlder_other: '{{count}} rooms are skipped: newer on this phone',
         skipUnchanged_one: '{{count}} room is skipped: already here',
         skipUnchanged_other: '{{count}} rooms are skipped: already here',
-        removedPoints_one:
-            'Replacing deletes {{count}} point that is not in the backup.',
-        removedPoints_other:
-            'Replacing deletes {{count, number}} points that are not in the backup.',
     },
     errors: {
         create: 'Could not back up',
