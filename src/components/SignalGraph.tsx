@@ -39,6 +39,12 @@ interface Props {
     readonly style?: StyleProp<ViewStyle>
 }
 
+// Inside a component, React Compiler would outline the `map` callback as a non-worklet function.
+function computeMaxValue(points: readonly TracePoint[]): number {
+    'worklet'
+    return Math.max(...points.map(({ value }) => value))
+}
+
 /** Returns the time since the trace's last point, updated at the display's frame rate. */
 function useTraceAgeMs(trace: Props['trace']): DerivedValue<number> {
     const isMotionReduced = useReducedMotion()
@@ -80,7 +86,7 @@ export function SignalGraph({
     const ageMs = useTraceAgeMs(trace)
     const paths = useDerivedValue(() => {
         const points = trace.get()
-        const maxValue = Math.max(minRange, ...points.map(({ value }) => value))
+        const maxValue = Math.max(minRange, computeMaxValue(points))
         const scale = { width, topY, bottomY, maxValue }
         return {
             ...createTracePaths(points, scale),
