@@ -27,7 +27,9 @@ export function ReportActions({ file }: Props): ReactNode {
         exportFile: (file: SharedFile) => Promise<void>,
         failureText: string,
     ): void {
-        if (file === null) return
+        if (file === null) {
+            return
+        }
         const showFailure = (): void => {
             showSnackbar(failureText)
         }
@@ -38,7 +40,9 @@ export function ReportActions({ file }: Props): ReactNode {
 
     async function saveReport(report: SharedFile): Promise<void> {
         const result = await sharing.saveFile(report)
-        if (result === 'saved') showSnackbar(t('report.preview.saved'))
+        if (result === 'saved') {
+            showSnackbar(t('report.preview.saved'))
+        }
     }
 
     return (

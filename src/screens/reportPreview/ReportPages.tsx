@@ -22,7 +22,9 @@ export function ReportPages({ uri }: Props): ReactNode {
     )
 
     useEffect(() => {
-        if (status !== 'loading') return
+        if (status !== 'loading') {
+            return
+        }
         const timer = setTimeout(() => {
             setStatus('failed')
         }, VIEWER_TIMEOUT_MS)

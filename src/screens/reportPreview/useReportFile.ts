@@ -23,10 +23,14 @@ export function useReportFile(detail: RoomDetail): ReportFile {
     )
 
     useEffect(() => {
-        if (hasFailed) return
+        if (hasFailed) {
+            return
+        }
         const controller = new AbortController()
         requestReport(controller.signal).then(setFile, () => {
-            if (!controller.signal.aborted) setHasFailed(true)
+            if (!controller.signal.aborted) {
+                setHasFailed(true)
+            }
         })
         return () => {
             controller.abort()

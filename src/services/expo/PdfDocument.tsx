@@ -12,16 +12,17 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs'
 import {
     useEffect,
     useEffectEvent,
+    useRef,
     useState,
     type CSSProperties,
     type ReactNode,
 } from 'react'
 import { PdfPage } from './PdfPage'
+import { enablePinchZoom } from './pinchZoom'
 
 interface Props {
     /** Returns the PDF's bytes. A DOM component's props must be JSON, hence Base64. */
     readonly readBase64: () => Promise<string>
-    /** Must need no JSON escapes: Android injects the initial props inside a template literal. */
     readonly imageLabel: string
     readonly onLoad: () => void
     readonly onError: () => void
@@ -38,13 +39,6 @@ async function loadPages(
     )
 }
 
-/** Replaces the viewport of Expo's HTML template, which has `user-scalable=no`. */
-function enablePinchZoom(): void {
-    document
-        .querySelector('meta[name="viewport"]')
-        ?.setAttribute('content', 'width=device-width, initial-scale=1')
-}
-
 /** Draws a PDF with pdf.js. On a phone, Expo runs this module inside a WebView. */
 export default function PdfDocument({
     readBase64,
@@ -53,6 +47,9 @@ export default function PdfDocument({
     onError,
 }: Props & { readonly dom?: DOMProps }): ReactNode {
     const [pages, setPages] = useState<PDFPageProxy[]>([])
+    const [zoom, setZoom] = useState(1)
+    const scrollerRef = useRef<HTMLDivElement>(null)
+    const contentRef = useRef<HTMLDivElement>(null)
     const handleError = useEffectEvent(onError)
     const openDocument = useEffectEvent(async () =>
         getDocument({
@@ -61,7 +58,12 @@ export default function PdfDocument({
         }),
     )
 
-    useEffect(enablePinchZoom, [])
+    useEffect(() => {
+        if (!scrollerRef.current || !contentRef.current) {
+            return
+        }
+        return enablePinchZoom(scrollerRef.current, contentRef.current, setZoom)
+    }, [])
 
     useEffect(() => {
         const taskPromise = openDocument()
@@ -75,17 +77,25 @@ export default function PdfDocument({
     }, [])
 
     return (
-        <div role="img" aria-label={imageLabel} style={documentStyle}>
-            {pages.map((page) => (
-                <PdfPage
-                    key={page.pageNumber}
-                    page={page}
-                    onLoad={onLoad}
-                    onError={onError}
-                />
-            ))}
+        <div ref={scrollerRef} style={scrollerStyle}>
+            <div ref={contentRef} role="img" aria-label={imageLabel}>
+                {pages.map((page) => (
+                    <PdfPage
+                        key={page.pageNumber}
+                        page={page}
+                        zoom={zoom}
+                        onLoad={onLoad}
+                        onError={onError}
+                    />
+                ))}
+            </div>
         </div>
     )
 }
 
-const documentStyle: CSSProperties = { flex: 1, minWidth: 0, padding: '0 8px' }
+const scrollerStyle: CSSProperties = {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'auto',
+    touchAction: 'pan-x pan-y',
+}

@@ -4,38 +4,27 @@ import {
     useEffectEvent,
     useRef,
     useState,
-    useSyncExternalStore,
     type CSSProperties,
     type ReactNode,
 } from 'react'
-import type { Unsubscribe } from '../subscription'
 
 /** Limits an A4 canvas to 18 MB. */
 const MAX_CANVAS_WIDTH_PX = 1800
+/** Supersamples small text on a low-density screen. The browser aliases a larger reduction. */
+const MIN_PIXEL_RATIO = 2
 
 interface Props {
     readonly page: PDFPageProxy
+    /** The displayed width as a multiple of the viewport's. */
+    readonly zoom: number
     readonly onLoad: () => void
     readonly onError: () => void
 }
 
-function subscribeToZoom(listener: () => void): Unsubscribe {
-    visualViewport?.addEventListener('resize', listener)
-    return () => visualViewport?.removeEventListener('resize', listener)
-}
-
-/** Returns the viewport's width in device pixels. The zoom is rounded, so that a pinch causes few redraws. */
-function getCanvasWidthPx(): number {
-    const zoom = Math.ceil(visualViewport?.scale ?? 1)
-    const widthPx =
-        document.documentElement.clientWidth * devicePixelRatio * zoom
-    return Math.min(widthPx, MAX_CANVAS_WIDTH_PX)
-}
-
-function PageCanvas({ page, onLoad, onError }: Props): ReactNode {
-    const canvasWidthPx = useSyncExternalStore(
-        subscribeToZoom,
-        getCanvasWidthPx,
+function PageCanvas({ page, zoom, onLoad, onError }: Props): ReactNode {
+    const canvasWidthPx = Math.min(
+        innerWidth * zoom * Math.max(devicePixelRatio, MIN_PIXEL_RATIO),
+        MAX_CANVAS_WIDTH_PX,
     )
     const scale = canvasWidthPx / page.getViewport({ scale: 1 }).width
     const canvasRef = useRef<HTMLCanvasElement>(null)
@@ -54,7 +43,9 @@ function PageCanvas({ page, onLoad, onError }: Props): ReactNode {
                 handleLoad()
             },
             () => {
-                if (!isCancelled) handleError()
+                if (!isCancelled) {
+                    handleError()
+                }
             },
         )
         return () => {
@@ -92,9 +83,11 @@ export function PdfPage(props: Props): ReactNode {
             (entries) => {
                 setIsNearViewport(entries[entries.length - 1].isIntersecting)
             },
-            { rootMargin: '50% 0px' },
+            { scrollMargin: '50% 0px' },
         )
-        if (sheetRef.current) observer.observe(sheetRef.current)
+        if (sheetRef.current) {
+            observer.observe(sheetRef.current)
+        }
         return () => {
             observer.disconnect()
         }
@@ -113,7 +106,8 @@ export function PdfPage(props: Props): ReactNode {
 
 const styles = {
     sheet: {
-        marginBottom: 12,
+        // Percentages scale with the zoom, which keeps the pinched position under the fingers.
+        margin: '0 3% 3%',
         overflow: 'hidden',
         borderRadius: 4,
         backgroundColor: 'white',

@@ -54,10 +54,10 @@ describe('on iOS', () => {
 describe('on Android', () => {
     const getDocumentProps = () => jest.mocked(PdfDocument).mock.lastCall?.[0]
 
-    it('runs pdf.js in react-native-webview', async () => {
+    it('runs pdf.js in the WebView that provides the props at page load', async () => {
         await renderViewer('android')
 
-        expect(getDocumentProps()?.dom?.useExpoDOMWebView).toBe(false)
+        expect(getDocumentProps()?.dom?.useExpoDOMWebView).toBe(true)
     })
 
     it('passes the file as Base64', async () => {
@@ -66,12 +66,12 @@ describe('on Android', () => {
         expect(await getDocumentProps()?.readBase64()).toBe(`Base64 of ${URI}`)
     })
 
-    it('reports a failed load and a terminated process', async () => {
+    it('reports an unreadable file and a terminated process', async () => {
         await renderViewer('android')
 
-        expect(getDocumentProps()?.dom).toMatchObject({
+        expect(getDocumentProps()).toMatchObject({
             onError,
-            onRenderProcessGone: onError,
+            dom: { onRenderProcessGone: onError },
         })
     })
 })

@@ -35,9 +35,10 @@ export function PdfViewer({
             onLoad={onLoad}
             onError={onError}
             dom={{
-                useExpoDOMWebView: false,
+                // react-native-webview injects the props after the page has read them, so the page stays blank:
+                // https://github.com/expo/expo/issues/47373
+                useExpoDOMWebView: true,
                 style: { backgroundColor },
-                onError,
                 onRenderProcessGone: onError,
             }}
         />
