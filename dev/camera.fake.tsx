@@ -38,6 +38,7 @@ export function createFakeCamera(files: FileService): FakeCamera {
         'granted',
         'undetermined',
         'denied',
+        'blocked',
     ])
     const cameraResponse = createControl(RESPONSES)
     let photoCount = 0
@@ -87,7 +88,7 @@ export function createFakeCamera(files: FileService): FakeCamera {
         controls: { cameraPermission, cameraResponse },
         getPermission: () => Promise.resolve(cameraPermission.getValue()),
         requestPermission: () => {
-            if (cameraPermission.getValue() === 'undetermined') {
+            if (cameraPermission.getValue() !== 'blocked') {
                 cameraPermission.setValue('granted')
             }
             return Promise.resolve(cameraPermission.getValue())

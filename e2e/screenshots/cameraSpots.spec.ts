@@ -36,6 +36,8 @@ test('camera unavailable', async ({
 
     await setControls({ cameraResponse: 'ok' })
     await pressButton(t('common.retry'))
+    await pressButton(t('camera.takePhoto'))
+    await expect(page.getByTestId('frozen-frame')).toBeVisible()
     await captureScreen('camera-no-rooms')
 })
 
@@ -67,6 +69,10 @@ test('camera spots', async ({
     await expect(gauge).toHaveAttribute('aria-valuenow', /^3\d$/)
     await surface.click({ position: { x: 290, y: 310 } })
     await captureScreen('camera-frozen')
+
+    await gauge.click()
+    await captureScreen('camera-gauge-moved')
+    await gauge.click()
 
     await page.getByRole('radio').first().click()
     await setControls({ databaseWrite: 'slow', sensorScenario: 'offset-20-ut' })

@@ -1,7 +1,8 @@
 import type { ComponentType, Ref } from 'react'
 import type { ImageFile } from './images'
 
-export type CameraPermission = 'granted' | 'denied' | 'undetermined'
+/** The system prompts again if `denied`, as after Android's "Only this time", but not if `blocked`. */
+export type CameraPermission = 'granted' | 'undetermined' | 'denied' | 'blocked'
 
 export interface CameraPreviewHandle {
     /** Takes a photo, which can show more than the preview does. Call it after `onReady`, one at a time. */

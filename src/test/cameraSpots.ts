@@ -41,12 +41,16 @@ export async function openCameraSpots(
     return app
 }
 
-export async function tapViewfinder(screenX: number, screenY: number) {
+export async function layOutViewfinder() {
     await setLayoutSize(
         screen.getByTestId('viewfinder'),
         VIEWFINDER_WIDTH,
         VIEWFINDER_HEIGHT,
     )
+}
+
+export async function tapViewfinder(screenX: number, screenY: number) {
+    await layOutViewfinder()
     const surface = screen.getByRole('button', {
         name: 'Drop a spot on the photo',
     })

@@ -2,6 +2,7 @@ import { describe, expect, it } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import {
     getSavedSpots,
+    layOutViewfinder,
     openCameraSpots,
     saveSpotsToNorthWall,
     tapViewfinder,
@@ -15,6 +16,24 @@ describe('capturing', () => {
         await tapViewfinder(0.5, 0.5)
 
         expect(screen.getByTestId('frozen-frame')).toBeOnTheScreen()
+    })
+
+    it('freezes the frame without a spot on Take photo', async () => {
+        const app = await openCameraSpots()
+        await layOutViewfinder()
+
+        await app.pressButton('Take photo')
+
+        expect(await screen.findByTestId('frozen-frame')).toBeOnTheScreen()
+        expect(screen.queryByTestId('heat-spot')).not.toBeOnTheScreen()
+    })
+
+    it('asks the user to hold still during the capture', async () => {
+        await openCameraSpots({ controls: { cameraResponse: 'captureHangs' } })
+
+        await tapViewfinder(0.5, 0.5)
+
+        expect(screen.getByText('Hold still…')).toBeOnTheScreen()
     })
 
     it('crops the photo to the preview and limits it to 1600 px', async () => {
@@ -40,11 +59,30 @@ describe('capturing', () => {
         expect(screen.getByTestId('heat-spot')).toHaveStyle({ left: '20%' })
     })
 
+    it('keeps the spots if Retake is cancelled', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+
+        await app.pressButton('Retake')
+        await app.pressButton('Cancel')
+
+        expect(screen.getByTestId('heat-spot')).toBeOnTheScreen()
+    })
+
+    it('offers Retake before a room exists', async () => {
+        await openCameraSpots({ rooms: [] })
+
+        await tapViewfinder(0.5, 0.5)
+
+        expect(screen.getByRole('button', { name: 'Retake' })).toBeEnabled()
+    })
+
     it('returns to the preview on Retake', async () => {
         const app = await openCameraSpots()
         await tapViewfinder(0.5, 0.5)
 
         await app.pressButton('Retake')
+        await app.pressButton('Discard')
 
         expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
     })
@@ -54,6 +92,7 @@ describe('capturing', () => {
         await tapViewfinder(0.5, 0.5)
 
         await app.pressButton('Retake')
+        await app.pressButton('Discard')
 
         expect(await app.services.files.listFileNames('temporary')).toEqual([])
     })
@@ -118,6 +157,22 @@ describe('permission', () => {
         expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
     })
 
+    it('prompts again after a denial that is not permanent', async () => {
+        const app = await openCameraSpots({
+            controls: { cameraPermission: 'denied' },
+        })
+
+        await app.pressButton('Ask again')
+
+        expect(screen.getByTestId('camera-preview')).toBeOnTheScreen()
+    })
+
+    it('offers no prompt if the permission is blocked', async () => {
+        await openCameraSpots({ controls: { cameraPermission: 'blocked' } })
+
+        expect(screen.queryByText('Ask again')).not.toBeOnTheScreen()
+    })
+
     it('shows the preview on return from the system settings', async () => {
         const app = await openCameraSpots({
             controls: { cameraPermission: 'denied' },
@@ -159,6 +214,26 @@ describe('saving', () => {
 
         const [spot] = await getSavedSpots(app)
         expect(spot.strength).toBeGreaterThan(60)
+    })
+
+    it('states how distances are derived once a wall is chosen', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+
+        await app.user.press(screen.getByRole('radio', { name: 'North' }))
+
+        expect(screen.getByText(/^Distances assume/)).toBeOnTheScreen()
+    })
+
+    it('accepts no spot during a save, which would discard it', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.2, 0.5)
+        await app.setControls({ databaseWrite: 'slow' })
+        await saveSpotsToNorthWall(app)
+
+        await tapViewfinder(0.8, 0.5)
+
+        expect(screen.getAllByTestId('heat-spot')).toHaveLength(1)
     })
 
     it('requires a wall', async () => {

@@ -78,7 +78,7 @@ export function CameraSpotsScreen(): ReactNode {
                     <IconAction
                         icon="undo"
                         label={t('common.undo')}
-                        disabled={!draft.snapshot || draft.spots.length === 0}
+                        disabled={draft.isBusy || draft.spots.length === 0}
                         onPress={draft.removeLastSpot}
                     />
                     <MuteButton />

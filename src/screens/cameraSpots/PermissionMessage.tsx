@@ -3,32 +3,46 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
 import { StatusMessage } from '../../components/StatusMessage'
 import { useServices } from '../../context/ServicesContext'
+import type { CameraPermission } from '../../services/camera'
 
 interface Props {
-    readonly permission: 'undetermined' | 'denied'
+    readonly permission: Exclude<CameraPermission, 'granted'>
     readonly onRequest: () => void
 }
 
 export function PermissionMessage({ permission, onRequest }: Props): ReactNode {
     const { t } = useTranslation()
     const { system } = useServices()
-    const isDenied = permission === 'denied'
 
-    return (
-        <StatusMessage
-            icon={isDenied ? 'camera-off-outline' : 'camera-outline'}
-            title={t(`camera.permission.${permission}.title`)}
-            description={t(`camera.permission.${permission}.description`)}
-        >
-            {isDenied ? (
-                <ActionButton
-                    icon="cog-outline"
-                    label={t('common.openSettings')}
-                    onPress={() => void system.openSettings()}
-                />
-            ) : (
+    if (permission === 'undetermined') {
+        return (
+            <StatusMessage
+                icon="camera-outline"
+                title={t('camera.permission.undetermined.title')}
+                description={t('camera.permission.undetermined.description')}
+            >
                 <ActionButton
                     label={t('camera.permission.undetermined.action')}
+                    onPress={onRequest}
+                />
+            </StatusMessage>
+        )
+    }
+    return (
+        <StatusMessage
+            icon="camera-off-outline"
+            title={t('camera.permission.denied.title')}
+            description={t('camera.permission.denied.description')}
+        >
+            <ActionButton
+                icon="cog-outline"
+                label={t('common.openSettings')}
+                onPress={() => void system.openSettings()}
+            />
+            {permission === 'denied' && (
+                <ActionButton
+                    variant="text"
+                    label={t('camera.permission.denied.action')}
                     onPress={onRequest}
                 />
             )}

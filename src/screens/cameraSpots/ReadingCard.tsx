@@ -1,25 +1,32 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Trans, useTranslation } from 'react-i18next'
+import { Text as NestedText, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { CompactGauge } from '../../components/CompactGauge'
 import { IconAction } from '../../components/IconAction'
 import { Panel } from '../../components/Panel'
 import { SecondaryText } from '../../components/SecondaryText'
+import { getBand } from '../../domain/signal/strength'
 import type { Scanner } from '../../hooks/useScanner'
+import { useAppTheme } from '../../theme/theme'
 import { TABULAR_FIGURES } from '../../theme/typography'
 
 interface Props {
     readonly scanner: Scanner
+    readonly isFrozen: boolean
 }
 
 /** The live gauge, and the reading that the next tap takes. */
 export function ReadingCard({
     scanner: { readout, level, clearPeak },
+    isFrozen,
 }: Props): ReactNode {
     const { t } = useTranslation()
+    const { signalText } = useAppTheme()
     const source =
         readout && readout.tapReading !== readout.live ? 'peak' : 'live'
+    // While the user frames the wall, the live reading is not the wall's.
+    const hint = source === 'live' && !isFrozen ? 'preview' : source
 
     return (
         <Panel style={styles.card}>
@@ -33,18 +40,35 @@ export function ReadingCard({
                     maxFontSizeMultiplier={1.3}
                     style={TABULAR_FIGURES}
                 >
-                    {readout
-                        ? t(`camera.reading.${source}`, {
-                              strength: readout.tapReading.strength,
-                          })
-                        : t('scan.noReading')}
+                    {readout ? (
+                        <Trans
+                            t={t}
+                            i18nKey={`camera.reading.${source}`}
+                            values={{ strength: readout.tapReading.strength }}
+                            components={{
+                                band: (
+                                    <NestedText
+                                        style={{
+                                            color: signalText[
+                                                getBand(
+                                                    readout.tapReading.strength,
+                                                )
+                                            ],
+                                        }}
+                                    />
+                                ),
+                            }}
+                        />
+                    ) : (
+                        t('scan.noReading')
+                    )}
                 </Text>
                 {readout && (
                     <SecondaryText
                         variant="bodySmall"
                         maxFontSizeMultiplier={1.3}
                     >
-                        {t(`camera.reading.${source}Hint`)}
+                        {t(`camera.reading.${hint}Hint`)}
                     </SecondaryText>
                 )}
             </View>
@@ -70,5 +94,5 @@ const styles = StyleSheet.create({
         paddingLeft: 12,
         paddingRight: 4,
     },
-    text: { flex: 1, paddingLeft: 12 },
+    text: { flex: 1, paddingLeft: 12, paddingRight: 4 },
 })

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
@@ -10,15 +10,15 @@ import { useSnackbar } from '../../context/SnackbarProvider'
 import { createWallLocation } from '../../domain/geometry/pointLocation'
 import { computeWalls, type Wall } from '../../domain/geometry/walls'
 import type { NewCameraSpot, RoomSummary } from '../../domain/room'
-import { useExclusiveAction } from '../../hooks/useExclusiveAction'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useStorageErrorMessage } from '../../hooks/useStorageErrorMessage'
 import { useAppDispatch } from '../../store/hooks'
 import { useSaveCameraSpotsMutation } from '../../store/roomsApi'
 import { updateSettings } from '../../store/settingsSlice'
+import { RetakeButton } from './RetakeButton'
 import type { DraftSpot, SpotDraft } from './useSpotDraft'
 
-/** The photo spans `wall`, so `screenX` is the fraction of its length from the left corner. */
+/** Assumes that the photo spans `wall`, so `screenX` is the fraction of its length from the left corner. */
 function locateSpot(spot: DraftSpot, wall: Wall): NewCameraSpot {
     return {
         ...spot,
@@ -47,9 +47,8 @@ export function SaveSpotsForm({
     const getErrorMessage = useStorageErrorMessage()
     const { formatWallLabel } = useFormatters()
     const { isPremium, runPremiumAction } = usePremiumGate()
-    const { isRunning, runExclusively } = useExclusiveAction()
     const [saveCameraSpots] = useSaveCameraSpotsMutation()
-    const [wallStartCornerId, setWallStartCornerId] = useState<string>()
+    const { wallStartCornerId } = draft
     const walls = computeWalls(corners)
 
     async function saveSpots(photoUri: string, wall: Wall): Promise<void> {
@@ -69,7 +68,6 @@ export function SaveSpotsForm({
         }
         dispatch(updateSettings({ lastRoomId: room.id }))
         draft.resetDraft()
-        setWallStartCornerId(undefined)
         showSnackbar(
             t('camera.saved', { count: spots.length, roomName: room.name }),
             {
@@ -90,7 +88,7 @@ export function SaveSpotsForm({
             draft.setErrorMessage(t('camera.errors.noWall'))
         } else {
             runPremiumAction(() => {
-                runExclusively(() => saveSpots(snapshot.uri, wall))
+                draft.runExclusively(() => saveSpots(snapshot.uri, wall))
             })
         }
     }
@@ -99,15 +97,7 @@ export function SaveSpotsForm({
         <View style={styles.form}>
             <View style={styles.roomRow}>
                 <RoomPicker rooms={rooms} style={styles.roomPicker} />
-                {draft.snapshot && (
-                    <ActionButton
-                        variant="text"
-                        icon="camera-retake-outline"
-                        label={t('camera.retake')}
-                        isDisabled={isRunning}
-                        onPress={draft.resetDraft}
-                    />
-                )}
+                {draft.snapshot && <RetakeButton draft={draft} />}
             </View>
             <ChoiceChips
                 label={t('camera.wall')}
@@ -120,16 +110,13 @@ export function SaveSpotsForm({
                             : undefined,
                 }))}
                 value={wallStartCornerId}
-                onChange={(cornerId) => {
-                    setWallStartCornerId(cornerId)
-                    draft.setErrorMessage(null)
-                }}
+                onChange={draft.selectWall}
             />
             <ActionButton
                 icon="map-marker-plus-outline"
                 label={t('camera.save')}
                 isLocked={!isPremium}
-                isBusy={isRunning}
+                isBusy={draft.isBusy}
                 onPress={submitSpots}
             />
         </View>

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
 import { BottomPanel } from '../../components/BottomPanel'
 import { Disclaimer } from '../../components/Disclaimer'
@@ -8,6 +9,7 @@ import { FeatureRow } from '../../components/FeatureRow'
 import { NEW_ROOM_HREF } from '../../components/RoomPicker'
 import type { RoomSummary } from '../../domain/room'
 import { useRoomSelection } from '../../hooks/useRoomSelection'
+import { RetakeButton } from './RetakeButton'
 import { SaveSpotsForm } from './SaveSpotsForm'
 import type { SpotDraft } from './useSpotDraft'
 
@@ -36,16 +38,25 @@ export function SaveSpotsPanel({ draft, rooms }: Props): ReactNode {
                         title={t('camera.noRooms.title')}
                         description={t('camera.noRooms.description')}
                     />
-                    <ActionButton
-                        icon="plus"
-                        label={t('rooms.newRoom')}
-                        onPress={() => {
-                            router.navigate(NEW_ROOM_HREF)
-                        }}
-                    />
+                    <View style={styles.actions}>
+                        <ActionButton
+                            style={styles.newRoom}
+                            icon="plus"
+                            label={t('rooms.newRoom')}
+                            onPress={() => {
+                                router.navigate(NEW_ROOM_HREF)
+                            }}
+                        />
+                        {draft.snapshot && <RetakeButton draft={draft} />}
+                    </View>
                 </>
             )}
             <Disclaimer />
         </BottomPanel>
     )
 }
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', gap: 8 },
+    newRoom: { flex: 1 },
+})

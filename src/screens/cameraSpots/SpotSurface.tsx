@@ -7,7 +7,6 @@ import {
     View,
     type GestureResponderEvent,
 } from 'react-native'
-
 import { HeatSpot, type Spot } from '../../components/HeatSpot'
 import { clampValue } from '../../domain/clampValue'
 import type { DraftSpot } from './useSpotDraft'

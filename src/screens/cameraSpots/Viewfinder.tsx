@@ -1,10 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator } from 'react-native-paper'
+import { FAB } from 'react-native-paper'
 import { useServices } from '../../context/ServicesContext'
 import { fitSize } from '../../domain/snapshotCrop'
-import { useExclusiveAction } from '../../hooks/useExclusiveAction'
 import { useLayoutSize } from '../../hooks/useLayoutSize'
 import { useScanner } from '../../hooks/useScanner'
 import type { CameraPreviewHandle } from '../../services/camera'
@@ -18,32 +17,36 @@ interface Props {
     readonly onCameraError: () => void
 }
 
-/** The camera's preview under the live gauge. The first tap freezes the frame. */
+/** The camera's preview under the live gauge. The shutter button or the first spot freezes the frame. */
 export function Viewfinder({ draft, onCameraError }: Props): ReactNode {
     const { t } = useTranslation()
     const services = useServices()
     const scanner = useScanner()
     const { onLayout, ...size } = useLayoutSize()
-    const { isRunning: isCapturing, runExclusively } = useExclusiveAction()
     const previewRef = useRef<CameraPreviewHandle>(null)
     const [isCameraReady, setIsCameraReady] = useState(false)
     const { Preview } = services.camera
+    const isDisabled = draft.isBusy || (!isCameraReady && !draft.snapshot)
 
-    /** A failed capture keeps the held peak, so that the next tap can take it. */
-    async function freezeFrame(preview: CameraPreviewHandle): Promise<void> {
-        const result = await captureSnapshot(services, preview, size)
-        if (typeof result === 'string') {
-            draft.resetDraft()
-            draft.setErrorMessage(t(`camera.errors.${result}`))
-        } else {
-            draft.setSnapshot(result)
-            setIsCameraReady(false)
-            scanner.clearPeak()
+    function freezeFrame(onFrozen?: () => void): void {
+        const preview = previewRef.current
+        if (!preview) {
+            return
         }
+        draft.runExclusively(async () => {
+            const result = await captureSnapshot(services, preview, size)
+            if (typeof result === 'string') {
+                draft.resetDraft()
+                draft.setErrorMessage(t(`camera.errors.${result}`))
+            } else {
+                draft.setSnapshot(result)
+                setIsCameraReady(false)
+                onFrozen?.()
+            }
+        })
     }
 
     function addSpot(position: SpotPosition): void {
-        const preview = previewRef.current
         if (!scanner.readout) {
             draft.setErrorMessage(t('camera.errors.noReading'))
             return
@@ -51,8 +54,9 @@ export function Viewfinder({ draft, onCameraError }: Props): ReactNode {
         draft.addSpot({ ...position, ...scanner.readout.tapReading })
         if (draft.snapshot) {
             scanner.clearPeak()
-        } else if (preview) {
-            runExclusively(() => freezeFrame(preview))
+        } else {
+            // A failed capture keeps the held peak, so that the next tap can take it.
+            freezeFrame(scanner.clearPeak)
         }
     }
 
@@ -73,23 +77,30 @@ export function Viewfinder({ draft, onCameraError }: Props): ReactNode {
                     size={draft.snapshot ? fitSize(draft.snapshot, size) : size}
                     snapshotUri={draft.snapshot?.uri}
                     spots={draft.spots}
-                    isDisabled={
-                        isCapturing || (!isCameraReady && !draft.snapshot)
-                    }
+                    isDisabled={isDisabled}
                     onTap={addSpot}
                 />
             </View>
-            {isCapturing && (
-                <ActivityIndicator
-                    size="large"
-                    color="white"
-                    style={StyleSheet.absoluteFill}
-                />
-            )}
             <ViewfinderOverlay
                 scanner={scanner}
-                errorMessage={draft.errorMessage}
-                isFrozen={draft.snapshot !== null}
+                draft={draft}
+                shutterButton={
+                    !draft.snapshot && (
+                        <FAB
+                            icon="camera-outline"
+                            mode="flat"
+                            accessibilityLabel={t('camera.takePhoto')}
+                            loading={isDisabled}
+                            onPress={
+                                isDisabled
+                                    ? undefined
+                                    : () => {
+                                          freezeFrame()
+                                      }
+                            }
+                        />
+                    )
+                }
             />
         </View>
     )

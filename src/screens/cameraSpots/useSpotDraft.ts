@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 import type { Spot } from '../../components/HeatSpot'
 import { useServices } from '../../context/ServicesContext'
 import type { CapturedReading } from '../../domain/room'
+import { useExclusiveAction } from '../../hooks/useExclusiveAction'
 import type { ImageFile } from '../../services/images'
 
 export type DraftSpot = Spot & CapturedReading & { id: string }
@@ -11,9 +12,15 @@ export interface SpotDraft {
     /** Null while the preview is live. */
     snapshot: ImageFile | null
     spots: DraftSpot[]
+    /** Identifies the wall that the photo shows. */
+    wallStartCornerId: string | undefined
     /** The message for the last action, if that failed. */
     errorMessage: string | null
+    /** True during a capture or a save, when the spots must not change. */
+    isBusy: boolean
+    runExclusively: (action: () => Promise<void>) => void
     setSnapshot: (snapshot: ImageFile) => void
+    selectWall: (startCornerId: string) => void
     setErrorMessage: (message: string | null) => void
     addSpot: (spot: Omit<DraftSpot, 'id'>) => void
     removeLastSpot: () => void
@@ -22,8 +29,10 @@ export interface SpotDraft {
 
 export function useSpotDraft(): SpotDraft {
     const { files, system } = useServices()
+    const { isRunning, runExclusively } = useExclusiveAction()
     const [snapshot, setSnapshot] = useState<ImageFile | null>(null)
     const [spots, setSpots] = useState<DraftSpot[]>([])
+    const [wallStartCornerId, setWallStartCornerId] = useState<string>()
     const [errorMessage, setErrorMessage] = useState<string | null>(null)
 
     useEffect(
@@ -39,8 +48,18 @@ export function useSpotDraft(): SpotDraft {
     return {
         snapshot,
         spots,
+        wallStartCornerId,
         errorMessage,
+        isBusy: isRunning,
+        runExclusively: (action) => {
+            setErrorMessage(null)
+            runExclusively(action)
+        },
         setSnapshot,
+        selectWall: (startCornerId) => {
+            setWallStartCornerId(startCornerId)
+            setErrorMessage(null)
+        },
         setErrorMessage,
         addSpot: (spot) => {
             setSpots([...spots, { ...spot, id: system.createId() }])
@@ -52,6 +71,7 @@ export function useSpotDraft(): SpotDraft {
         resetDraft: () => {
             setSnapshot(null)
             setSpots([])
+            setWallStartCornerId(undefined)
             setErrorMessage(null)
         },
     }

@@ -1,6 +1,11 @@
 import { describe, expect, it, jest } from '@jest/globals'
 import { render } from '@testing-library/react-native'
-import { CameraView, type CameraViewProps } from 'expo-camera'
+import {
+    Camera,
+    CameraView,
+    PermissionStatus,
+    type CameraViewProps,
+} from 'expo-camera'
 import { createRef } from 'react'
 import type { CameraPreviewHandle } from '../camera'
 import { createCameraService } from './camera'
@@ -20,6 +25,23 @@ async function renderPreview() {
 }
 
 describe('camera service', () => {
+    it.each([
+        [true, 'denied'],
+        [false, 'blocked'],
+    ])(
+        'maps a denial with canAskAgain %s to %s',
+        async (canAskAgain, expected) => {
+            jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue({
+                status: PermissionStatus.DENIED,
+                granted: false,
+                expires: 'never',
+                canAskAgain,
+            })
+
+            expect(await createCameraService().getPermission()).toBe(expected)
+        },
+    )
+
     it('uses the back camera without the shutter animation', async () => {
         const { props } = await renderPreview()
 

@@ -1,7 +1,11 @@
-import { Camera, CameraView } from 'expo-camera'
+import { Camera, CameraView, type PermissionResponse } from 'expo-camera'
 import { useImperativeHandle, useRef, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import type { CameraPreviewProps, CameraService } from '../camera'
+import type {
+    CameraPermission,
+    CameraPreviewProps,
+    CameraService,
+} from '../camera'
 import type { ImageFile } from '../images'
 
 async function capturePhoto(cameraView: CameraView | null): Promise<ImageFile> {
@@ -40,12 +44,20 @@ function CameraPreview({
     )
 }
 
+function mapPermission({
+    status,
+    granted,
+    canAskAgain,
+}: PermissionResponse): CameraPermission {
+    return granted || canAskAgain ? status : 'blocked'
+}
+
 export function createCameraService(): CameraService {
     return {
         getPermission: async () =>
-            (await Camera.getCameraPermissionsAsync()).status,
+            mapPermission(await Camera.getCameraPermissionsAsync()),
         requestPermission: async () =>
-            (await Camera.requestCameraPermissionsAsync()).status,
+            mapPermission(await Camera.requestCameraPermissionsAsync()),
         Preview: CameraPreview,
     }
 }

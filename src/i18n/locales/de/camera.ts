@@ -6,13 +6,26 @@ export const camera: typeof english = {
     spotCount_one: '{{count}} Punkt',
     spotCount_other: '{{count}} Punkte',
     reading: {
-        live: 'Aktueller Wert {{strength}}',
-        peak: 'Spitze {{strength}} gehalten',
-        liveHint: 'Tippe auf die Wand, um ihn zu markieren.',
-        peakHint: 'Tippe dorthin, wo du sie gemessen hast.',
+        live: 'Aktueller Wert <band>{{strength}}</band>',
+        peak: 'Spitze <band>{{strength}}</band> gehalten',
+        previewHint: 'Erst fotografieren, dann scannen.',
+        liveHint: 'Tippe, wo das Handy anliegt.',
+        peakHint: 'Tippe auf die Fundstelle.',
     },
-    framingHint: 'Nimm die ganze Wand ins Bild, von Ecke zu Ecke.',
-    retake: 'Neues Foto',
+    hints: {
+        framing: 'Nimm möglichst die ganze Wand ins Bild, von Ecke zu Ecke.',
+        capturing: 'Stillhalten …',
+        distances:
+            'Die Abstände gelten für ein Foto von Ecke zu Ecke. Korrigiere sie sonst im Plan.',
+    },
+    takePhoto: 'Foto aufnehmen',
+    retake: {
+        action: 'Neues Foto',
+        title: 'Foto verwerfen?',
+        description_one: 'Der Punkt darauf ist nicht gespeichert.',
+        description_other:
+            'Die {{count}} Punkte darauf sind nicht gespeichert.',
+    },
     wall: 'Wand auf dem Foto',
     save: 'Punkt im Raum speichern',
     saved_one: 'Punkt in „{{roomName}}“ gespeichert',
@@ -32,6 +45,7 @@ export const camera: typeof english = {
             title: 'Der Kamerazugriff ist aus',
             description:
                 'Wallgauss braucht die Kamera, um die Wand zum Markieren zu zeigen. Erlaube sie in den Einstellungen deines Handys. Scannen geht auch ohne.',
+            action: 'Erneut fragen',
         },
     },
     startFailed: {
@@ -40,10 +54,8 @@ export const camera: typeof english = {
             'Schließe andere Apps, die sie nutzen, und versuche es erneut.',
     },
     errors: {
-        captureFailed:
-            'Das Foto ist fehlgeschlagen. Tippe noch einmal auf die Wand.',
-        sideways:
-            'Halte das Handy hochkant und tippe noch einmal auf die Wand.',
+        captureFailed: 'Die Aufnahme hat nicht geklappt. Versuche es erneut.',
+        sideways: 'Halte das Handy hochkant und versuche es erneut.',
         noReading: 'Es gibt noch keinen Messwert zum Markieren.',
         noSpots: 'Tippe zuerst auf die Wand, um einen Punkt zu setzen.',
         noWall: 'Wähle die Wand, die das Foto zeigt.',

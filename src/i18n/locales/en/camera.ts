@@ -4,13 +4,26 @@ export const camera = {
     spotCount_one: '{{count}} spot',
     spotCount_other: '{{count}} spots',
     reading: {
-        live: 'Live reading {{strength}}',
-        peak: 'Peak {{strength}} held',
-        liveHint: 'Tap the wall to mark this reading.',
+        live: 'Live reading <band>{{strength}}</band>',
+        peak: 'Peak <band>{{strength}}</band> held',
+        previewHint: 'Take a photo, then scan the wall.',
+        liveHint: 'Tap where the phone touches the wall.',
         peakHint: 'Tap the wall where you measured it.',
     },
-    framingHint: 'Fit the whole wall in the frame, corner to corner.',
-    retake: 'Retake',
+    hints: {
+        framing:
+            'Step back and fit the whole wall in the frame, corner to corner, if you can.',
+        capturing: 'Hold still…',
+        distances:
+            'Distances assume that the photo spans the whole wall. If it does not, correct them on the map.',
+    },
+    takePhoto: 'Take photo',
+    retake: {
+        action: 'Retake',
+        title: 'Discard this photo?',
+        description_one: 'Its spot has not been saved.',
+        description_other: 'Its {{count}} spots have not been saved.',
+    },
     wall: 'Wall in the photo',
     save: 'Save spot to room',
     saved_one: 'Spot saved to {{roomName}}',
@@ -29,7 +42,8 @@ export const camera = {
         denied: {
             title: 'Camera access is off',
             description:
-                'Camera spots needs the camera to show the wall that you mark. Allow it in your phone’s settings. Scanning works without it.',
+                'Wallgauss needs the camera to show the wall that you mark. Allow it in your phone’s settings. Scanning works without it.',
+            action: 'Ask again',
         },
     },
     startFailed: {
@@ -37,8 +51,8 @@ export const camera = {
         description: 'Close other apps that use it, then try again.',
     },
     errors: {
-        captureFailed: 'Could not take the photo. Tap the wall again.',
-        sideways: 'Hold the phone upright, then tap the wall again.',
+        captureFailed: 'Could not take the photo. Try again.',
+        sideways: 'Hold the phone upright, then try again.',
         noReading: 'There is no reading to mark yet.',
         noSpots: 'Tap the wall to drop a spot first.',
         noWall: 'Choose the wall that the photo shows.',
