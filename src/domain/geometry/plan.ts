@@ -5,6 +5,8 @@ export const RADIANS_PER_DEGREE = Math.PI / 180
 /** Absorbs floating-point error in a position or length that is exactly at a limit. */
 export const POSITION_TOLERANCE_CM = 0.01
 
+export const ORIGIN: PlanPosition = { xCm: 0, yCm: 0 }
+
 export interface BoundingBox {
     minXCm: number
     minYCm: number
@@ -44,6 +46,18 @@ export function translatePosition(
         xCm: origin.xCm + distanceCm * Math.sin(bearingRad),
         yCm: origin.yCm - distanceCm * Math.cos(bearingRad),
     }
+}
+
+/** Rotates `position` clockwise about the origin. */
+export function rotatePosition(
+    position: PlanPosition,
+    angleDeg: number,
+): PlanPosition {
+    return translatePosition(
+        ORIGIN,
+        computeBearingDeg(ORIGIN, position) + angleDeg,
+        computeDistanceCm(ORIGIN, position),
+    )
 }
 
 /** Returns the shoelace area, which is positive if `corners` run clockwise on the map. */

@@ -2,6 +2,7 @@ import { describe, expect, it } from '@jest/globals'
 import { buildRoom, type PointTemplate } from '../../../dev/demo/buildRoom'
 import { createCornerFixtures, L_SHAPE, RECTANGLE } from '../../test/outlines'
 import type { Corner } from '../room'
+import { computeFloorOffset } from './floorOffset'
 import { remapPoints } from './remapPoints'
 
 const NARROW_RECTANGLE = createCornerFixtures(
@@ -58,10 +59,44 @@ describe('remapPoints', () => {
         ).toMatchObject({ xCm: expect.closeTo(-50), yCm: expect.closeTo(100) })
     })
 
+    it('retains the distances of a floor point from the west and the north', () => {
+        const eastFirstRoom = buildRoom({
+            id: 'room',
+            outline: [
+                [0, 0],
+                [0, 300],
+                [-400, 300],
+                [-400, 0],
+            ],
+            points: [{ xCm: -300, yCm: 50 }],
+        })
+        const widerCorners = createCornerFixtures(
+            [0, 0],
+            [0, 300],
+            [-450, 300],
+            [-450, 0],
+        )
+
+        const [{ point }] = remapPoints(eastFirstRoom, widerCorners, null)
+
+        expect(computeFloorOffset(widerCorners, point)).toEqual({
+            fromWestCm: expect.closeTo(100),
+            fromNorthCm: expect.closeTo(50),
+        })
+    })
+
+    it('leaves a point on its side of the room when its wall turns to another', () => {
+        expect(
+            remapPoint({ wallIndex: 3, offsetCm: 100 }, L_SHAPE).point
+                .wallLabel,
+        ).toBe('west')
+    })
+
     it.each([
         [null, { wallIndex: 0, offsetCm: 200 }, NARROW_RECTANGLE],
         ['wallTooShort', { wallIndex: 0, offsetCm: 201 }, NARROW_RECTANGLE],
         ['wallRemoved', { wallIndex: 3 }, RECTANGLE.slice(0, 3)],
+        ['wallTurned', { wallIndex: 3, offsetCm: 100 }, L_SHAPE],
         ['outsideRoom', { xCm: 300 }, NARROW_RECTANGLE],
         ['outlineReplaced', { xCm: 300 }, REPLACED_RECTANGLE],
     ])('reports the conflict %s for %j', (expected, point, corners) => {

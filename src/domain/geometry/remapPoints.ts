@@ -1,10 +1,11 @@
 import type { Corner, PlanPosition, RoomDetail, ScanPoint } from '../room'
+import { computeFloorOffset } from './floorOffset'
 import {
-    computeBearingDeg,
-    computeDistanceCm,
+    computeBoundingBox,
     isInsideBoundingBox,
+    normalizeDegrees,
     POSITION_TOLERANCE_CM,
-    translatePosition,
+    rotatePosition,
 } from './plan'
 import {
     createFloorLocation,
@@ -15,9 +16,13 @@ import {
 } from './pointLocation'
 import { computeWalls, type Wall } from './walls'
 
+/** A wall that turns further than this relative to the room is on another side of it. */
+const MAX_WALL_ROTATION_DEG = 40
+
 /** The reason why a point does not fit an edited room. */
 type PointConflict =
     | 'wallRemoved'
+    | 'wallTurned'
     | 'wallTooShort'
     | 'outsideRoom'
     | 'outlineReplaced'
@@ -38,12 +43,20 @@ interface RemappedLocation {
 interface WallMapping {
     oldWalls: Wall[]
     newWalls: Wall[]
-    /** The first wall that the edit retains, which is the frame of reference of the floor. */
-    reference?: { oldWall: Wall; newWall: Wall }
+    /** The rotation of the first retained wall, which the room follows; null if no wall is retained. */
+    rotationDeg: number | null
+}
+
+function listCorners(walls: readonly Wall[]): Corner[] {
+    return walls.map((wall) => wall.start)
 }
 
 function findSameWall(walls: readonly Wall[], wall: Wall): Wall | undefined {
     return walls.find(({ start }) => start.id === wall.start.id)
+}
+
+function computeRotationDeg(oldWall: Wall, newWall: Wall): number {
+    return newWall.outwardBearingDeg - oldWall.outwardBearingDeg
 }
 
 function createWallMapping(
@@ -52,26 +65,43 @@ function createWallMapping(
 ): WallMapping {
     const oldWalls = computeWalls(oldCorners)
     const newWalls = computeWalls(newCorners)
-    for (const oldWall of oldWalls) {
+    const rotationsDeg = oldWalls.flatMap((oldWall) => {
         const newWall = findSameWall(newWalls, oldWall)
-        if (newWall)
-            return { oldWalls, newWalls, reference: { oldWall, newWall } }
-    }
-    return { oldWalls, newWalls }
+        return newWall ? computeRotationDeg(oldWall, newWall) : []
+    })
+    return { oldWalls, newWalls, rotationDeg: rotationsDeg.at(0) ?? null }
 }
 
-/** Applies the translation and rotation of the reference wall to `position`. */
+/** Returns true if the edit reuses the row of `oldWall` for a wall on another side of the room. */
+function hasWallTurned(
+    oldWall: Wall,
+    newWall: Wall,
+    { rotationDeg }: WallMapping,
+): boolean {
+    const relativeDeg = normalizeDegrees(
+        computeRotationDeg(oldWall, newWall) - (rotationDeg ?? 0),
+    )
+    return Math.min(relativeDeg, 360 - relativeDeg) > MAX_WALL_ROTATION_DEG
+}
+
+/** Retains the distances of `position` from the sides that were west and north before the edit. */
 function transformPosition(
     position: PlanPosition,
-    { reference }: WallMapping,
+    mapping: WallMapping,
 ): PlanPosition {
-    if (!reference) return position
-    const { oldWall, newWall } = reference
-    const rotationDeg = newWall.outwardBearingDeg - oldWall.outwardBearingDeg
-    return translatePosition(
-        newWall.left,
-        computeBearingDeg(oldWall.left, position) + rotationDeg,
-        computeDistanceCm(oldWall.left, position),
+    const rotationDeg = mapping.rotationDeg ?? 0
+    const { fromWestCm, fromNorthCm } = computeFloorOffset(
+        listCorners(mapping.oldWalls),
+        position,
+    )
+    const { minXCm, minYCm } = computeBoundingBox(
+        listCorners(mapping.newWalls).map((corner) =>
+            rotatePosition(corner, -rotationDeg),
+        ),
+    )
+    return rotatePosition(
+        { xCm: minXCm + fromWestCm, yCm: minYCm + fromNorthCm },
+        rotationDeg,
     )
 }
 
@@ -80,8 +110,7 @@ function remapFloorLocation(
     mapping: WallMapping,
 ): RemappedLocation {
     const position = transformPosition(point, mapping)
-    const corners = mapping.newWalls.map((wall) => wall.start)
-    if (!isInsideBoundingBox(position, corners)) {
+    if (!isInsideBoundingBox(position, listCorners(mapping.newWalls))) {
         const nearest = snapToWall(mapping.newWalls, position, Infinity)
         return {
             location: createFloorLocation(nearest),
@@ -90,7 +119,7 @@ function remapFloorLocation(
     }
     return {
         location: createFloorLocation(position),
-        conflict: mapping.reference ? null : 'outlineReplaced',
+        conflict: mapping.rotationDeg === null ? 'outlineReplaced' : null,
     }
 }
 
@@ -102,10 +131,10 @@ function remapLocation(
     if (!wallOffset) return remapFloorLocation(point, mapping)
 
     const wall = findSameWall(mapping.newWalls, wallOffset.wall)
-    if (!wall) {
+    if (!wall || hasWallTurned(wallOffset.wall, wall, mapping)) {
         const position = transformPosition(point, mapping)
         const location = snapToWall(mapping.newWalls, position, Infinity)
-        return { location, conflict: 'wallRemoved' }
+        return { location, conflict: wall ? 'wallTurned' : 'wallRemoved' }
     }
     const { offsetCm } = wallOffset
     const isOnWall = offsetCm <= wall.lengthCm + POSITION_TOLERANCE_CM
@@ -117,7 +146,8 @@ function remapLocation(
 
 /**
  * Transfers the points of `original` to its edited corners and ceiling height. A wall point
- * retains its wall and its distance from the left corner; a floor point rotates with the room.
+ * retains its wall and its distance from the left corner; a floor point retains its distances
+ * from the room's sides.
  */
 export function remapPoints(
     original: RoomDetail,

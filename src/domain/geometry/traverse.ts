@@ -2,6 +2,7 @@ import { mean, sum } from 'd3-array'
 import type { PlanPosition } from '../room'
 import {
     computeDistanceCm,
+    ORIGIN,
     RADIANS_PER_DEGREE,
     translatePosition,
 } from './plan'
@@ -12,7 +13,6 @@ export interface TraverseLeg<Length = number> {
     lengthCm: Length
 }
 
-const ORIGIN: PlanPosition = { xCm: 0, yCm: 0 }
 /** Keeps the normal equations solvable when all columns are parallel. */
 const REGULARIZATION = 1e-6
 const MAX_ITERATION_COUNT = 8

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue'
 import type { Corner, PlanPosition } from '../room'
 import {
     computeBearingDeg,
@@ -75,7 +76,7 @@ export function computeWallOffsetCm(
     const dotProduct =
         (position.xCm - left.xCm) * (right.xCm - left.xCm) +
         (position.yCm - left.yCm) * (right.yCm - left.yCm)
-    return Math.min(Math.max(dotProduct / lengthCm, 0), lengthCm)
+    return clampValue(dotProduct / lengthCm, 0, lengthCm)
 }
 
 /** Returns the distance from `position` to the nearest position on `wall`. */

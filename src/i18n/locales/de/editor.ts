@@ -57,7 +57,7 @@ export const editor: typeof english = {
     status: {
         incomplete: {
             title: 'Miss jede Wand',
-            description: 'Beginne irgendwo und geh im Uhrzeigersinn vor.',
+            description: 'Schau auf eine Wand und mach rechts davon weiter.',
             remaining: 'Weiter mit: {{wallLabels}}',
         },
         closed: {
@@ -99,6 +99,10 @@ export const editor: typeof english = {
             'Punkt {{pointNumbers}} liegt auf einer entfernten Wand.',
         wallRemoved_other:
             'Die Punkte {{pointNumbers}} liegen auf entfernten Wänden.',
+        wallTurned_one:
+            'Die Wand von Punkt {{pointNumbers}} liegt jetzt auf einer anderen Seite.',
+        wallTurned_other:
+            'Die Wände der Punkte {{pointNumbers}} liegen jetzt auf einer anderen Seite.',
         wallTooShort_one:
             'Punkt {{pointNumbers}} liegt hinter dem Ende seiner Wand.',
         wallTooShort_other:

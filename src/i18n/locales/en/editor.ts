@@ -54,7 +54,7 @@ export const editor = {
     status: {
         incomplete: {
             title: 'Measure each wall',
-            description: 'Start at any wall and go clockwise.',
+            description: 'Face any wall, then go clockwise, to your right.',
             remaining: 'Next: {{wallLabels}}',
         },
         closed: {
@@ -93,6 +93,10 @@ export const editor = {
             'Point {{pointNumbers}} is on a wall that you removed.',
         wallRemoved_other:
             'Points {{pointNumbers}} are on walls that you removed.',
+        wallTurned_one:
+            'Point {{pointNumbers}} is on a wall that is now on another side.',
+        wallTurned_other:
+            'Points {{pointNumbers}} are on walls that are now on another side.',
         wallTooShort_one: 'Point {{pointNumbers}} is past the end of its wall.',
         wallTooShort_other:
             'Points {{pointNumbers}} are past the end of their wall.',
