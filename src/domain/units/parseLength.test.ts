@@ -10,6 +10,8 @@ describe('parseLength', () => {
         ['300', 300],
         ['300.5', 300.5],
         ['300,5', 300.5],
+        ['4,5', 4.5],
+        ['1,42 cm', 1.42],
         ['300.', 300],
         ['300.125', 300.125],
         ['  300  cm ', 300],
@@ -70,8 +72,11 @@ describe('parseLength', () => {
         expect(parseLength(text, 'in').lengthCm).toBeCloseTo(300.99)
     })
 
-    it('reads eighths of an inch as decimals', () => {
-        expect(parseLength('16.125', 'in').lengthCm).toBeCloseTo(40.9575)
+    it.each([
+        ['16.25', 41.275],
+        ['16.125', 40.9575],
+    ])('parses the decimal inches %j as %d cm', (text, expected) => {
+        expect(parseLength(text, 'in').lengthCm).toBeCloseTo(expected)
     })
 
     it.each([
@@ -82,6 +87,8 @@ describe('parseLength', () => {
         ['1,200', 'ambiguousSeparator'],
         ['1.200', 'ambiguousSeparator'],
         ['3,050 mm', 'ambiguousSeparator'],
+        ['1,42', 'ambiguousUnit'],
+        ['12.50', 'ambiguousUnit'],
         ['1181/2', 'improperFraction'],
         ['118 1/0', 'improperFraction'],
         ['3 yd', 'unknownUnit'],
@@ -90,6 +97,7 @@ describe('parseLength', () => {
         ['30 cm 5', 'missingUnit'],
         ['3 m 10 in', 'mixedUnits'],
         ['10 in 9 ft', 'mixedUnits'],
+        ["1'200", 'mixedUnits'],
         ['abc', 'malformed'],
         ['.', 'malformed'],
         ['3.0.5', 'malformed'],

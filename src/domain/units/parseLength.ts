@@ -10,6 +10,7 @@ export type LengthError =
     | 'missingUnit'
     | 'mixedUnits'
     | 'ambiguousSeparator'
+    | 'ambiguousUnit'
     | 'improperFraction'
 
 type LengthResult =
@@ -39,6 +40,8 @@ const UNITS: Record<UnitName, Unit> = {
 
 /** A unit with the punctuation that may follow it, as in `9 ft., 10 in.` and `9'-10"`. */
 const UNIT_DELIMITER = / ?(['"]|[a-zß]+)(?:[.,]{1,2}(?: |$))? ?-? ?/
+/** No tape measure resolves 0.1 mm, so a bare `1,42` is more likely metres than centimetres. */
+const BARE_METRES_PATTERN = /^\d{1,2}[.,]\d\d$/
 /** No room measures 1 km, so a separator that would give more is a decimal separator. */
 const MAX_GROUPED_LENGTH_CM = 100_000
 
@@ -121,7 +124,10 @@ function sumTerms(
     if (term.error) return term
     const remainder = sumTerms(remainingTokens, defaultUnit, unit)
     if (remainder.error) return remainder
-    return createSuccess(term.lengthCm + remainder.lengthCm)
+    // The grouped number "1'200" is not 1 ft 200 in.
+    return remainder.lengthCm < UNITS[unit].sizeCm
+        ? createSuccess(term.lengthCm + remainder.lengthCm)
+        : createFailure('mixedUnits')
 }
 
 /** Parses a typed length such as `300`, `3,05m` or `9'-10 1/2"`. A bare number is in `defaultUnit`. */
@@ -129,5 +135,8 @@ export function parseLength(text: string, defaultUnit: Units): LengthResult {
     const input = normalizeInput(text)
     if (input === '') return createFailure('empty')
     if (input.startsWith('-')) return createFailure('negative')
+    if (defaultUnit === 'cm' && BARE_METRES_PATTERN.test(input)) {
+        return createFailure('ambiguousUnit')
+    }
     return sumTerms(input.split(UNIT_DELIMITER), defaultUnit)
 }

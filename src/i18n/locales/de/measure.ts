@@ -25,6 +25,7 @@ export const measure: typeof english = {
             'Diese Einheiten passen nicht zusammen. Versuche 3 m 5 cm oder 9\' 10"',
         ambiguousSeparator:
             'Tausender oder Kommazahl? Schreibe etwa 1200 oder 1,2',
+        ambiguousUnit: 'Meter? Schreibe 142 für 1,42 m',
         improperFraction:
             'Der Bruch muss kleiner als 1 sein. Schreibe ihn wie 118 1/2',
     },

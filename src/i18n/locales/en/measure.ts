@@ -21,6 +21,7 @@ export const measure = {
         missingUnit: 'Add a unit after the last number',
         mixedUnits: 'These units do not go together. Try 3 m 5 cm or 9\' 10"',
         ambiguousSeparator: 'Thousands or decimals? Write it like 1200 or 1.2',
+        ambiguousUnit: 'Metres? Type 142 for 1.42 m',
         improperFraction:
             'The fraction must be less than 1. Write it like 118 1/2',
     },
