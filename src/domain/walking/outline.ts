@@ -1,29 +1,20 @@
-import { sum } from 'd3-array'
+import { greatest, sum } from 'd3-array'
 import {
     computeBearingDeg,
     computeDistanceCm,
+    ORIGIN,
+    rotatePosition,
     translatePosition,
 } from '../geometry/plan'
+import { traceLegs, type TraverseLeg } from '../geometry/traverse'
+import { computeWalls } from '../geometry/walls'
 import type { PlanPosition } from '../room'
 import { computeMeanAngleDeg } from './heading'
-import type { WalkedWall } from './walk'
 
-const ORIGIN: PlanPosition = { xCm: 0, yCm: 0 }
 /** A heading further than this from its expected axis means that a marked corner was not a turn. */
 const MAX_HEADING_ERROR_DEG = 55
 /** A closing error above this fraction of the walked distance is a wall that was not walked. */
 const MAX_CLOSING_ERROR_FRACTION = { squared: 0.08, unsquared: 0.25 }
-
-/** Dead reckoning: returns the origin, followed by the end of each wall. */
-export function traceWalls(walls: readonly WalkedWall[]): PlanPosition[] {
-    const positions = [ORIGIN]
-    for (const [index, { headingDeg, lengthCm }] of walls.entries()) {
-        positions.push(
-            translatePosition(positions[index], headingDeg, lengthCm),
-        )
-    }
-    return positions
-}
 
 /** Rounds each angle to their common circular mean plus a multiple of `periodDeg`. */
 function snapAngles(anglesDeg: readonly number[], periodDeg: number): number[] {
@@ -38,8 +29,8 @@ function snapAngles(anglesDeg: readonly number[], periodDeg: number): number[] {
  * Aligns every wall with one of two perpendicular axes. Assuming that the axes alternate tolerates
  * more heading error than taking each wall's nearest axis, so that is tried first.
  */
-export function squareWalls(walls: readonly WalkedWall[]): WalkedWall[] {
-    const measuredDeg = walls.map(({ headingDeg }) => headingDeg)
+export function squareWalls(walls: readonly TraverseLeg[]): TraverseLeg[] {
+    const measuredDeg = walls.map(({ bearingDeg }) => bearingDeg)
     const alternatingDeg = snapAngles(
         measuredDeg.map((angleDeg, index) => angleDeg - 90 * index),
         180,
@@ -48,12 +39,12 @@ export function squareWalls(walls: readonly WalkedWall[]): WalkedWall[] {
         (angleDeg, index) =>
             Math.abs(angleDeg - measuredDeg[index]) <= MAX_HEADING_ERROR_DEG,
     )
-    const headingsDeg = isAlternating
+    const bearingsDeg = isAlternating
         ? alternatingDeg
         : snapAngles(measuredDeg, 90)
     return walls.map((wall, index) => ({
         ...wall,
-        headingDeg: headingsDeg[index],
+        bearingDeg: bearingsDeg[index],
     }))
 }
 
@@ -69,34 +60,34 @@ function distributeError(offsetsCm: readonly number[]): number[] {
  * Spreads the closing error over the walls by the surveyor's transit rule. It is applied along and
  * across the first wall, so right angles stay right angles.
  */
-function closeWalls(walls: readonly WalkedWall[]): WalkedWall[] {
-    const axisDeg = walls[0].headingDeg
-    const offsets = walls.map(({ headingDeg, lengthCm }) =>
-        translatePosition(ORIGIN, headingDeg - axisDeg, lengthCm),
+function closeWalls(walls: readonly TraverseLeg[]): TraverseLeg[] {
+    const axisDeg = walls[0].bearingDeg
+    const offsets = walls.map(({ bearingDeg, lengthCm }) =>
+        translatePosition(ORIGIN, bearingDeg - axisDeg, lengthCm),
     )
     const xOffsetsCm = distributeError(offsets.map(({ xCm }) => xCm))
     const yOffsetsCm = distributeError(offsets.map(({ yCm }) => yCm))
     return xOffsetsCm.map((xCm, index) => {
         const offset = { xCm, yCm: yOffsetsCm[index] }
         return {
-            headingDeg: axisDeg + computeBearingDeg(ORIGIN, offset),
+            bearingDeg: axisDeg + computeBearingDeg(ORIGIN, offset),
             lengthCm: computeDistanceCm(ORIGIN, offset),
         }
     })
 }
 
-function computeClosingWall(walls: readonly WalkedWall[]): WalkedWall {
-    const end = traceWalls(walls)[walls.length]
+function computeClosingWall(walls: readonly TraverseLeg[]): TraverseLeg {
+    const end = traceLegs(walls)[walls.length]
     return {
-        headingDeg: computeBearingDeg(end, ORIGIN),
+        bearingDeg: computeBearingDeg(end, ORIGIN),
         lengthCm: computeDistanceCm(end, ORIGIN),
     }
 }
 
 /** Appends the wall back to the first corner if the user finished without walking it. */
 function appendMissingWall(
-    walls: readonly WalkedWall[],
-): readonly WalkedWall[] {
+    walls: readonly TraverseLeg[],
+): readonly TraverseLeg[] {
     const closingWall = computeClosingWall(walls)
     const maxErrorCm =
         MAX_CLOSING_ERROR_FRACTION.unsquared *
@@ -106,14 +97,14 @@ function appendMissingWall(
 
 /** A right-angled room has an even number of walls, at least 4, and a missing one runs across the last. */
 function appendMissingSquareWall(
-    walls: readonly WalkedWall[],
-): readonly WalkedWall[] {
+    walls: readonly TraverseLeg[],
+): readonly TraverseLeg[] {
     if (walls.length % 2 === 0) return walls
-    const { headingDeg, lengthCm } = computeClosingWall(walls)
-    const lastDeg = walls[walls.length - 1].headingDeg
+    const { bearingDeg, lengthCm } = computeClosingWall(walls)
+    const lastDeg = walls[walls.length - 1].bearingDeg
     const acrossCm = translatePosition(
         ORIGIN,
-        headingDeg - lastDeg,
+        bearingDeg - lastDeg,
         lengthCm,
     ).xCm
     const maxErrorCm =
@@ -122,7 +113,7 @@ function appendMissingSquareWall(
     return [
         ...walls,
         {
-            headingDeg: lastDeg + 90 * Math.sign(acrossCm),
+            bearingDeg: lastDeg + 90 * Math.sign(acrossCm),
             lengthCm: Math.abs(acrossCm),
         },
     ]
@@ -130,11 +121,22 @@ function appendMissingSquareWall(
 
 /** Returns the corners of the closed outline, in walking order. Needs at least one wall. */
 export function computeWalkedCorners(
-    walls: readonly WalkedWall[],
+    walls: readonly TraverseLeg[],
     isSquared: boolean,
 ): PlanPosition[] {
     const allWalls = isSquared
         ? appendMissingSquareWall(squareWalls(walls))
         : appendMissingWall(walls)
-    return traceWalls(closeWalls(allWalls)).slice(0, -1)
+    return traceLegs(closeWalls(allWalls)).slice(0, -1)
+}
+
+/**
+ * Rotates `corners` by at most 45°, so that the longest wall faces the nearest side exactly. Floor
+ * points are measured from the west and the north, which must therefore be walls.
+ */
+export function alignCorners(corners: readonly PlanPosition[]): PlanPosition[] {
+    const longestWall = greatest(computeWalls(corners), (wall) => wall.lengthCm)
+    const bearingDeg = longestWall?.outwardBearingDeg ?? 0
+    const rotationDeg = 90 * Math.round(bearingDeg / 90) - bearingDeg
+    return corners.map((corner) => rotatePosition(corner, rotationDeg))
 }

@@ -69,7 +69,7 @@ describe('computeWalkedWalls', () => {
             { type: 'addStep', headingDeg: 110 },
         )
 
-        expect(computeWalkedWalls(walk, 70)[0].headingDeg).toBeCloseTo(95)
+        expect(computeWalkedWalls(walk, 70)[0].bearingDeg).toBeCloseTo(95)
     })
 })
 

@@ -1,3 +1,4 @@
+import type { TraverseLeg } from '../geometry/traverse'
 import { computeMeanAngleDeg } from './heading'
 
 export const MIN_STEP_LENGTH_CM = 30
@@ -20,11 +21,6 @@ export type WalkAction =
     | { type: 'addStep'; headingDeg: number }
     | { type: 'addPedometerSteps'; stepCount: number }
     | { type: 'markCorner' | 'undoCorner' }
-
-export interface WalkedWall {
-    headingDeg: number
-    lengthCm: number
-}
 
 const EMPTY_SEGMENT: WalkSegment = {
     stepHeadingsDeg: [],
@@ -88,7 +84,7 @@ export function reduceWalk(walk: Walk, action: WalkAction): Walk {
 export function computeWalkedWalls(
     { marked, current }: Walk,
     stepLengthCm: number,
-): WalkedWall[] {
+): TraverseLeg[] {
     const segments =
         current.stepHeadingsDeg.length > 0 ? [...marked, current] : marked
     let isPedometerReliable = true
@@ -100,7 +96,7 @@ export function computeWalkedWalls(
             ? pedometerStepCount
             : stepHeadingsDeg.length
         return {
-            headingDeg: computeMeanAngleDeg(stepHeadingsDeg),
+            bearingDeg: computeMeanAngleDeg(stepHeadingsDeg),
             lengthCm: stepCount * stepLengthCm,
         }
     })

@@ -8,12 +8,13 @@ import { InlineMessage } from '../../components/InlineMessage'
 import { Panel } from '../../components/Panel'
 import { SecondaryText } from '../../components/SecondaryText'
 import { SwitchIndicator } from '../../components/SwitchIndicator'
+import { traceLegs } from '../../domain/geometry/traverse'
 import { MIN_CORNER_COUNT } from '../../domain/geometry/validateCorners'
 import { MAX_CORNER_COUNT, type PlanPosition } from '../../domain/room'
 import {
+    alignCorners,
     computeWalkedCorners,
     squareWalls,
-    traceWalls,
 } from '../../domain/walking/outline'
 import { computeWalkedWalls, trimWalk } from '../../domain/walking/walk'
 import { useFormatters } from '../../hooks/useFormatters'
@@ -75,7 +76,7 @@ export function WalkRecorder({
                 )}
                 <Panel style={styles.panel}>
                     <WalkOutline
-                        positions={traceWalls(
+                        positions={traceLegs(
                             isSquared ? squareWalls(walls) : walls,
                         )}
                         cornerCount={cornerCount}
@@ -142,7 +143,9 @@ export function WalkRecorder({
                         isDisabled={!canFinish}
                         onPress={() => {
                             onComplete(
-                                computeWalkedCorners(finalWalls, isSquared),
+                                alignCorners(
+                                    computeWalkedCorners(finalWalls, isSquared),
+                                ),
                             )
                         }}
                         style={styles.button}
