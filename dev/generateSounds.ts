@@ -1,4 +1,4 @@
-/** Writes the tones in assets/sounds. Run it with `npm run sounds`. */
+/** Writes the tones in assets/sounds. Run it with `npm run generate:sounds`. */
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { WaveFile } from 'wavefile'
@@ -28,6 +28,11 @@ const SOUNDS: Record<string, Note[]> = {
         { pitchHz: 1319, durationMs: 110 },
         { pitchHz: 1865, durationMs: 110 },
         { pitchHz: 1319, durationMs: 160 },
+    ],
+    fault: [
+        { pitchHz: 659, durationMs: 220 },
+        { pitchHz: 523, durationMs: 220 },
+        { pitchHz: 392, durationMs: 460 },
     ],
 }
 

@@ -1,6 +1,8 @@
+import type { Sample } from '../src/domain/signal/sample'
 import { ZERO_VECTOR } from '../src/domain/signal/vector'
 import { VIBRATION_DURATIONS_MS } from '../src/services/haptics'
 import type { MagnetometerService } from '../src/services/magnetometer'
+import type { Unsubscribe } from '../src/services/subscription'
 import { createControl, type Control } from './control'
 import type { FakeHaptics } from './haptics.fake'
 import {
@@ -15,7 +17,6 @@ import {
     type WallSimulator,
 } from './simulator/wallSimulator'
 
-const DELIVERY_INTERVAL_MS = 10
 /** Mostly parallel to the background, where it changes the magnitude most. */
 const HAPTIC_DISTURBANCE_UT = { x: 0, y: -2, z: 0 }
 
@@ -81,6 +82,28 @@ export function createFakeMagnetometer(haptics: FakeHaptics): FakeMagnetometer {
         }
     }
 
+    /** Delivers samples at the phone's rate, until the returned function is called. */
+    function startStream(listener: (sample: Sample) => void): Unsubscribe {
+        const stream = createStream()
+        const startedAtMs = performance.now()
+        const timer = setInterval(
+            () => {
+                if (controls.sensorAvailability.getValue() === 'missing') {
+                    return
+                }
+                // `readSamplesUntil` excludes its end, and the sample of this millisecond is due.
+                const endMs = performance.now() - startedAtMs + 1
+                for (const sample of stream.readSamplesUntil(endMs)) {
+                    listener({ ...sample, t: startedAtMs + sample.t })
+                }
+            },
+            Math.round(1000 / PHONES[controls.sensorPhone.getValue()].rateHz),
+        )
+        return () => {
+            clearInterval(timer)
+        }
+    }
+
     function restartStreams(): void {
         for (const restartStream of restartCallbacks) restartStream()
     }
@@ -96,22 +119,14 @@ export function createFakeMagnetometer(haptics: FakeHaptics): FakeMagnetometer {
         requestPermission: () =>
             Promise.resolve(controls.sensorPermission.getValue() === 'granted'),
         subscribe: (listener) => {
-            let stream = createStream()
-            let startedAtMs = performance.now()
+            let stopStream = startStream(listener)
             function restartStream(): void {
-                stream = createStream()
-                startedAtMs = performance.now()
+                stopStream()
+                stopStream = startStream(listener)
             }
-            const timer = setInterval(() => {
-                if (controls.sensorAvailability.getValue() === 'missing') return
-                const elapsedMs = performance.now() - startedAtMs
-                for (const sample of stream.readSamplesUntil(elapsedMs)) {
-                    listener({ ...sample, t: startedAtMs + sample.t })
-                }
-            }, DELIVERY_INTERVAL_MS)
             restartCallbacks.add(restartStream)
             return () => {
-                clearInterval(timer)
+                stopStream()
                 restartCallbacks.delete(restartStream)
             }
         },

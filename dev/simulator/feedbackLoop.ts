@@ -1,14 +1,14 @@
+import { createNanoEvents } from 'nanoevents'
 import type { ScanMode } from '../../src/domain/settings'
 import { computeBaseline } from '../../src/domain/signal/calibration'
-import {
-    createFeedbackScheduler,
-    type FeedbackEvent,
-} from '../../src/domain/signal/feedback'
-import {
-    createSignalPipeline,
-    type Reading,
-} from '../../src/domain/signal/pipeline'
+import { createPeakHold } from '../../src/domain/signal/peakHold'
+import type { Reading } from '../../src/domain/signal/pipeline'
+import type { Sample } from '../../src/domain/signal/sample'
 import { ZERO_VECTOR } from '../../src/domain/signal/vector'
+import {
+    startScanSession,
+    type ScanFeedback,
+} from '../../src/hooks/scanSession'
 import { VIBRATION_DURATIONS_MS } from '../../src/services/haptics'
 import type { FieldSource } from './sources'
 import { createWallSimulator, type WallOptions } from './wallSimulator'
@@ -27,7 +27,7 @@ export interface FeedbackLoopOptions extends WallOptions {
 export interface FeedbackLoop {
     readings: Reading[]
     /** Each event has the timestamp of the sample that caused it. */
-    events: { type: FeedbackEvent['type']; timestampMs: number }[]
+    events: { type: ScanFeedback['type']; timestampMs: number }[]
 }
 
 /** Calibrates without `sources` and then scans with them, while each vibration disturbs the sensor. */
@@ -63,22 +63,34 @@ export function simulateFeedbackLoop(
         ...options,
         sources: [...sources, computeDisturbance],
     })
-    const pipeline = createSignalPipeline({ baseline, sensitivity: 'med' })
-    const scheduler = createFeedbackScheduler()
-
-    function processReading(reading: Reading, timestampMs: number): void {
-        loop.readings.push(reading)
-        const event = scheduler.getDueEvent(reading[mode], reading.timestampMs)
-        if (!event) return
-        loop.events.push({ type: event.type, timestampMs })
-        pipeline.excludeVibration(VIBRATION_DURATIONS_MS[event.type])
-    }
+    const sensor = createNanoEvents<{ sample: (sample: Sample) => void }>()
+    let timestampMs = 0
+    const stopSession = startScanSession({
+        magnetometer: {
+            subscribe: (listener) => sensor.on('sample', listener),
+        },
+        peakHold: createPeakHold(),
+        baseline,
+        sensitivity: 'med',
+        getMode: () => mode,
+        mapReading: (reading) => {
+            loop.readings.push(reading)
+            return undefined
+        },
+        playFeedback: ({ type }) => {
+            loop.events.push({ type, timestampMs })
+            return true
+        },
+        onOutput: () => undefined,
+        onStatus: () => undefined,
+    })
 
     for (let timeMs = 1; timeMs <= durationMs; timeMs++) {
         for (const sample of simulator.readSamplesUntil(timeMs)) {
-            for (const reading of pipeline.addSample(sample))
-                processReading(reading, sample.t)
+            timestampMs = sample.t
+            sensor.emit('sample', sample)
         }
     }
+    stopSession()
     return loop
 }

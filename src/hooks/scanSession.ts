@@ -4,13 +4,15 @@ import {
     createFeedbackScheduler,
     type FeedbackEvent,
 } from '../domain/signal/feedback'
-import { createPeakHold, selectTapReading } from '../domain/signal/peakHold'
+import { selectTapReading, type PeakHold } from '../domain/signal/peakHold'
 import {
     createSignalPipeline,
     type PipelineOptions,
     type Reading,
 } from '../domain/signal/pipeline'
 import { STALL_TIMEOUT_MS } from '../domain/signal/sample'
+import { MIN_FEEDBACK_STRENGTH } from '../domain/signal/strength'
+import type { FeedbackCue } from '../services/audio'
 import { VIBRATION_DURATIONS_MS } from '../services/haptics'
 import type { MagnetometerService } from '../services/magnetometer'
 
@@ -20,7 +22,7 @@ export const READOUT_INTERVAL_MS = 125
 export const READING_TIMEOUT_MS = 500
 
 type SensorFault = 'stalled' | 'saturated'
-export type ScanFeedback = FeedbackEvent | { type: 'peak' }
+export type ScanFeedback = FeedbackEvent | { type: FeedbackCue }
 
 /** What a screen derives from one reading. */
 export interface ScanOutput {
@@ -53,7 +55,8 @@ export interface ScanStatus<Output extends ScanOutput = ScanOutput> {
 interface ScanSessionOptions<
     Output extends ScanOutput,
 > extends PipelineOptions {
-    magnetometer: MagnetometerService
+    magnetometer: Pick<MagnetometerService, 'subscribe'>
+    peakHold: PeakHold
     getMode: () => ScanMode
     mapReading: (reading: Reading) => Output | undefined
     /** Returns true if the phone vibrates, which disturbs the sensor. */
@@ -64,18 +67,12 @@ interface ScanSessionOptions<
     onStatus: (status: ScanStatus<Output>) => void
 }
 
-export interface ScanSession {
-    clearPeak: () => void
-    stop: () => void
-}
-
-/** Runs the magnetometer's samples through the signal pipeline until `stop` is called. */
+/** Runs the magnetometer's samples through the signal pipeline until the returned function is called. */
 export function startScanSession<Output extends ScanOutput>(
     options: ScanSessionOptions<Output>,
-): ScanSession {
+): () => void {
     const pipeline = createSignalPipeline(options)
     const scheduler = createFeedbackScheduler()
-    const peakHold = createPeakHold()
     let status: ScanStatus<Output> = { readout: null, fault: null }
     let reportedFault: SensorFault | null = null
     let idleMs = 0
@@ -103,7 +100,9 @@ export function startScanSession<Output extends ScanOutput>(
         }
         options.onOutput(output ?? { level }, timestampMs)
 
-        const heldPeak = peakHold.addReading(live, timestampMs)
+        // The sensor's clock can pause while the phone sleeps, which would extend the hold.
+        const receivedAtMs = Date.now()
+        const heldPeak = options.peakHold.addReading(live, receivedAtMs)
         const tapReading = selectTapReading(live, heldPeak)
         return {
             reading,
@@ -111,7 +110,30 @@ export function startScanSession<Output extends ScanOutput>(
             heldPeak,
             tapReading,
             output,
-            receivedAtMs: Date.now(),
+            receivedAtMs,
+        }
+    }
+
+    /** Plays the first Metal pulse without waiting up to 20 ms for its bin to complete. */
+    function playPendingPulse({
+        reading,
+        live,
+        output,
+    }: ScanReadout<Output>): void {
+        if (
+            output ||
+            live.mode !== 'metal' ||
+            live.strength >= MIN_FEEDBACK_STRENGTH
+        ) {
+            return
+        }
+        const strength = pipeline.getPendingStrength() ?? 0
+        const dueEvent = scheduler.getDueEvent(
+            { ...live, strength },
+            reading.timestampMs,
+        )
+        if (dueEvent) {
+            playFeedback(dueEvent)
         }
     }
 
@@ -123,7 +145,7 @@ export function startScanSession<Output extends ScanOutput>(
         }
         idleMs += READOUT_INTERVAL_MS
         // A user who scans by ear would take the silence of a fault for an empty wall.
-        if (status.fault && !reportedFault) playFeedback({ type: 'warning' })
+        if (status.fault && !reportedFault) playFeedback({ type: 'fault' })
         reportedFault = status.fault
         options.onStatus(status)
     }
@@ -136,15 +158,13 @@ export function startScanSession<Output extends ScanOutput>(
                 ? { readout: null, fault: 'saturated' }
                 : { readout: processReading(reading), fault: null }
         }
+        if (status.readout) {
+            playPendingPulse(status.readout)
+        }
     })
 
-    return {
-        clearPeak: () => {
-            peakHold.clearPeak()
-        },
-        stop: () => {
-            unsubscribe()
-            clearInterval(timer)
-        },
+    return () => {
+        unsubscribe()
+        clearInterval(timer)
     }
 }

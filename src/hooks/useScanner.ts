@@ -1,14 +1,15 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { usePeakHold } from '../context/PeakHoldProvider'
 import { useServices } from '../context/ServicesContext'
 import type { CapturedReading } from '../domain/room'
 import type { ScanMode } from '../domain/settings'
+import { createPeakHold } from '../domain/signal/peakHold'
 import type { Reading } from '../domain/signal/pipeline'
 import { useAppSelector } from '../store/hooks'
 import {
     startScanSession,
     type ScanFeedback,
     type ScanOutput,
-    type ScanSession,
     type ScanStatus,
 } from './scanSession'
 import { useIsScreenActive } from './useIsScreenActive'
@@ -26,7 +27,7 @@ interface ScannerOptions<Output> {
     /** Defaults to the mode in Settings. */
     mode?: ScanMode
     isEnabled?: boolean
-    /** Scans without a calibration, for a screen that does not use the Metal strength. */
+    /** Scans without a calibration, for a screen that uses neither the Metal strength nor the held peak. */
     isCalibrationOptional?: boolean
     /** Called for each 20 ms reading. Its `level` replaces the strength. */
     mapReading?: (reading: Reading) => Output
@@ -55,7 +56,11 @@ export function useScanner<Output extends ScanOutput = ScanOutput>(
         useIsScreenActive() && hasBaseline && options.isEnabled !== false
 
     const [status, setStatus] = useState<ScanStatus<Output>>(IDLE_STATUS)
-    const sessionRef = useRef<ScanSession>(null)
+    const sharedPeakHold = usePeakHold()
+    const [localPeakHold] = useState(createPeakHold)
+    const peakHold = options.isCalibrationOptional
+        ? localPeakHold
+        : sharedPeakHold
     const display = useScanSharedValues()
     const { playFeedback, hasAudioFailed } = useScanFeedback(isScanning)
 
@@ -77,8 +82,9 @@ export function useScanner<Output extends ScanOutput = ScanOutput>(
     useEffect(() => {
         if (!isScanning) return
         const releaseLock = keepAwake.acquireLock()
-        const session = startScanSession({
+        const stopSession = startScanSession({
             magnetometer,
+            peakHold,
             baseline,
             sensitivity,
             getMode,
@@ -87,20 +93,19 @@ export function useScanner<Output extends ScanOutput = ScanOutput>(
             onOutput,
             onStatus,
         })
-        sessionRef.current = session
         return () => {
-            session.stop()
+            stopSession()
             releaseLock()
             onStatus(IDLE_STATUS)
         }
-    }, [isScanning, magnetometer, keepAwake, baseline, sensitivity])
+    }, [isScanning, magnetometer, keepAwake, peakHold, baseline, sensitivity])
 
     useEffect(() => {
         clearTrace()
     }, [isScanning, mode])
 
     function clearPeak(): void {
-        sessionRef.current?.clearPeak()
+        peakHold.clearPeak()
     }
 
     function captureReading(): CapturedReading | null {

@@ -10,19 +10,27 @@ export interface Bin {
     field: Vector3
 }
 
-/**
- * Returns a function that takes samples from `startMs` on, in timestamp order, and returns the
- * 20 ms bins that each one completes.
- */
-export function createBinner(startMs: number): (sample: Sample) => Bin[] {
+interface Binner {
+    /** Returns the bins that `sample` completes. Timestamps must increase. */
+    addSample(sample: Sample): Bin[]
+    /** Returns the mean of the incomplete bin, or null if it is empty. */
+    getPendingField(): Vector3 | null
+}
+
+/** Averages samples into 20 ms bins, from `startMs` on. */
+export function createBinner(startMs: number): Binner {
     let binEndMs = (Math.floor(startMs / BIN_DURATION_MS) + 1) * BIN_DURATION_MS
     let previousMs = startMs
     let sum = ZERO_VECTOR
     let sampleCount = 0
     let field = ZERO_VECTOR
 
+    function getPendingField(): Vector3 | null {
+        return sampleCount > 0 ? scaleVector(sum, 1 / sampleCount) : null
+    }
+
     function closeBin(): Bin {
-        if (sampleCount > 0) field = scaleVector(sum, 1 / sampleCount)
+        field = getPendingField() ?? field
         const bin = { timestampMs: binEndMs, field }
         binEndMs += BIN_DURATION_MS
         sum = ZERO_VECTOR
@@ -30,7 +38,7 @@ export function createBinner(startMs: number): (sample: Sample) => Bin[] {
         return bin
     }
 
-    return (sample) => {
+    function addSample(sample: Sample): Bin[] {
         const bins: Bin[] = []
         while (sample.t >= binEndMs) bins.push(closeBin())
         sum = addVectors(sum, sample)
@@ -42,4 +50,6 @@ export function createBinner(startMs: number): (sample: Sample) => Bin[] {
         previousMs = sample.t
         return bins
     }
+
+    return { addSample, getPendingField }
 }

@@ -69,6 +69,15 @@ describe('createPeakHold', () => {
         expect(addReadings([79, 50, 0], peakHold)).toBeNull()
     })
 
+    it('holds a restored peak for another 30 s', () => {
+        const peakHold = createPeakHold()
+        peakHold.addReading(createReading(0), 60_000)
+
+        peakHold.restorePeak(createReading(78))
+
+        expect(peakHold.addReading(createReading(0), 89_980)?.strength).toBe(78)
+    })
+
     it('discards the peak when the mode changes', () => {
         expect(addReadings([78, createReading(0, { mode: 'wire' })])).toBeNull()
     })

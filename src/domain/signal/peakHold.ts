@@ -12,11 +12,14 @@ export interface PeakHold {
     ): CapturedReading | null
     /** Discards the held peak. The next one needs a new rise. */
     clearPeak(): void
+    /** Holds `reading` again, as if it had just been measured. */
+    restorePeak(reading: CapturedReading): void
 }
 
 export function createPeakHold(): PeakHold {
     let peak: CapturedReading | null = null
     let peakTimestampMs = 0
+    let latestTimestampMs = 0
     let previous: CapturedReading | null = null
     /** The lowest strength since the peak was set or cleared. */
     let minStrength = 0
@@ -36,7 +39,13 @@ export function createPeakHold(): PeakHold {
 
     return {
         clearPeak,
+        restorePeak: (reading) => {
+            clearPeak()
+            peak = reading
+            peakTimestampMs = latestTimestampMs
+        },
         addReading: (reading, timestampMs) => {
+            latestTimestampMs = timestampMs
             if (reading.mode !== previous?.mode) {
                 previous = null
                 clearPeak()

@@ -9,6 +9,7 @@ import {
     getLastReading,
     runPipeline,
 } from '../../test/signal'
+import { createSignalPipeline } from './pipeline'
 import { createSample } from './sample'
 
 const STEADY_SAMPLES = createSamples({ durationMs: 2000 })
@@ -69,6 +70,22 @@ describe('Metal mode', () => {
             })
         },
     )
+
+    it('gives an incomplete bin the strength of its samples so far', () => {
+        const pipeline = createSignalPipeline({
+            baseline: { baselineMag: 48, noiseStd: 0.5 },
+            sensitivity: 'med',
+        })
+
+        for (const sample of createSamples({
+            durationMs: 110,
+            getOffsetUt: (t) => (t < 100 ? 0 : 20),
+        })) {
+            pipeline.addSample(sample)
+        }
+
+        expect(pipeline.getPendingStrength()).toBe(10)
+    })
 
     it('attaches one peak to the readings of a pass over a screw', () => {
         const { samples } = simulatePass({ seed: 1, screwAmplitudeUt: 10 })

@@ -6,7 +6,7 @@ import { createDriftDetector } from './drift'
 import { createPeakDetector, type Peak } from './peaks/peakDetector'
 import { isFieldSaturated, isValidSample, type Sample } from './sample'
 import { computeMetalStrength, computeWireStrength } from './strength'
-import { computeMagnitude } from './vector'
+import { computeMagnitude, type Vector3 } from './vector'
 import { createWireDetector, type WireState } from './wire/wireDetector'
 
 const EMA_ALPHA = 0.2
@@ -38,6 +38,8 @@ export interface Reading extends Bin {
 export interface SignalPipeline {
     /** Takes an unfiltered sample and returns a reading for each bin that it completes. */
     addSample(sample: Sample): Reading[]
+    /** Returns the Metal strength that the incomplete bin gives so far, or null if that bin is empty. */
+    getPendingStrength(): number | null
     /** Excludes a vibration that starts now from wire and peak detection, because the actuator is an electromagnet. */
     excludeVibration(durationMs: number): void
 }
@@ -47,11 +49,18 @@ interface Segment extends SignalPipeline {
     getLatestMs(): number
 }
 
+function updateAverage(previousUt: number | undefined, field: Vector3): number {
+    const magnitudeUt = computeMagnitude(field)
+    return previousUt === undefined
+        ? magnitudeUt
+        : previousUt + EMA_ALPHA * (magnitudeUt - previousUt)
+}
+
 function createSegment(
     startMs: number,
     { baseline, sensitivity }: PipelineOptions,
 ): Segment {
-    const collectBins = createBinner(startMs)
+    const binner = createBinner(startMs)
     const detectDrift = createDriftDetector()
     const detectWire = createWireDetector(startMs, baseline.noiseStd)
     const detectPeaks = createPeakDetector(startMs)
@@ -60,14 +69,26 @@ function createSegment(
     let latestMs = startMs
     let disturbanceEndMs = -Infinity
 
+    function measureMetal(
+        averageUt: number,
+    ): Pick<CapturedReading, 'deltaUt' | 'strength'> {
+        const deltaUt = Math.abs(averageUt - baseline.baselineMag)
+        return {
+            deltaUt,
+            strength: computeMetalStrength(
+                deltaUt,
+                baseline.noiseStd,
+                sensitivity,
+            ),
+        }
+    }
+
     function createReading(
         { timestampMs, field }: Bin,
         wireState: WireState,
     ): Reading {
-        const magnitudeUt = computeMagnitude(field)
-        smoothedUt ??= magnitudeUt
-        smoothedUt += EMA_ALPHA * (magnitudeUt - smoothedUt)
-        const deltaUt = Math.abs(smoothedUt - baseline.baselineMag)
+        smoothedUt = updateAverage(smoothedUt, field)
+        const { deltaUt, strength } = measureMetal(smoothedUt)
         const amplitudeUt = Math.max(wireState.mainsUt, wireState.oscillationUt)
         return {
             timestampMs,
@@ -75,11 +96,7 @@ function createSegment(
             smoothedUt,
             metal: {
                 mode: 'metal',
-                strength: computeMetalStrength(
-                    deltaUt,
-                    baseline.noiseStd,
-                    sensitivity,
-                ),
+                strength,
                 deltaUt,
                 pulsing: wireState.mainsUt > 0,
             },
@@ -104,8 +121,14 @@ function createSegment(
             const isDisturbed = sample.t < disturbanceEndMs
             const wireState = detectWire({ ...sample, isDisturbed })
             if (!isDisturbed) pendingPeaks.push(...detectPeaks(sample))
-            return collectBins(sample).map((bin) =>
-                createReading(bin, wireState),
+            return binner
+                .addSample(sample)
+                .map((bin) => createReading(bin, wireState))
+        },
+        getPendingStrength: () => {
+            const field = binner.getPendingField()
+            return (
+                field && measureMetal(updateAverage(smoothedUt, field)).strength
             )
         },
         excludeVibration: (durationMs) => {
@@ -146,6 +169,7 @@ export function createSignalPipeline(options: PipelineOptions): SignalPipeline {
             candidate = createSegment(sample.t, options)
             return candidate.addSample(sample)
         },
+        getPendingStrength: () => segment?.getPendingStrength() ?? null,
         excludeVibration: (durationMs) => segment?.excludeVibration(durationMs),
     }
 }

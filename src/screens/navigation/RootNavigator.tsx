@@ -7,6 +7,7 @@ import {
 } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Portal } from 'react-native-paper'
+import { PeakHoldProvider } from '../../context/PeakHoldProvider'
 import { useAppSelector } from '../../store/hooks'
 import { useAppTheme } from '../../theme/theme'
 import { useWriteFailureMessage } from './useWriteFailureMessage'
@@ -25,20 +26,22 @@ export function RootNavigator(): ReactNode {
         >
             {/* Dialogs and menus render in this host, where the store and the translations are available. */}
             <Portal.Host>
-                <Stack
-                    screenOptions={({ route }) => ({
-                        headerShown: false,
-                        animation:
-                            route.name === 'paywall'
-                                ? 'slide_from_bottom'
-                                : 'default',
-                    })}
-                    screenLayout={({ route, children }) => (
-                        <SafetyGate routeName={route.name}>
-                            {children}
-                        </SafetyGate>
-                    )}
-                />
+                <PeakHoldProvider>
+                    <Stack
+                        screenOptions={({ route }) => ({
+                            headerShown: false,
+                            animation:
+                                route.name === 'paywall'
+                                    ? 'slide_from_bottom'
+                                    : 'default',
+                        })}
+                        screenLayout={({ route, children }) => (
+                            <SafetyGate routeName={route.name}>
+                                {children}
+                            </SafetyGate>
+                        )}
+                    />
+                </PeakHoldProvider>
             </Portal.Host>
         </ThemeProvider>
     )

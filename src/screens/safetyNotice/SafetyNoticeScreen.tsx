@@ -35,6 +35,10 @@ export function SafetyNoticeScreen(): ReactNode {
     const [isFirstLaunch] = useState(!isAcknowledged)
 
     function acknowledgeNotice(): void {
+        // A second tap during the exit transition would stack both screens again.
+        if (isAcknowledged) {
+            return
+        }
         dispatch(updateSettings({ safetyAcknowledged: true }))
         router.replace('/')
         router.push('/calibration')

@@ -97,7 +97,13 @@ export function ScanActions({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 8, marginTop: 14 },
-    button: { flexGrow: 1, maxWidth: '60%', paddingHorizontal: 12 },
+    // The vertical padding keeps a wrapped label below the badge.
+    button: {
+        flexGrow: 1,
+        maxWidth: '60%',
+        paddingHorizontal: 12,
+        paddingVertical: 8,
+    },
     saveButton: { flexShrink: 1 },
     badge: {
         position: 'absolute',

@@ -33,6 +33,9 @@ export function ScanChips({ heldPeak, onDismissPeak }: Props): ReactNode {
                     aria-label={t('scan.dismissPeak', {
                         strength: heldPeak.strength,
                     })}
+                    accessibilityHint={
+                        heldPeak.pulsing ? t('scan.poweredLine') : undefined
+                    }
                     icon={heldPeak.pulsing ? 'flash' : 'chart-bell-curve'}
                     iconColor={
                         signal[

@@ -57,13 +57,20 @@ describe.each([
     ['zero-vectors', 'The sensor stopped responding'],
     ['saturated', 'The field is too strong to measure'],
 ] as const)('%s sensor', (scenario, expectedMessage) => {
-    it('shows a message and plays one warning', async () => {
+    it('shows a message', async () => {
         const app = await renderScanOverSteel()
 
         await playScenario(app, scenario, 2300)
 
         expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
-        expect(app.services.audio.cues).toEqual(['warning'])
+    })
+
+    it('plays the fault cue once', async () => {
+        const app = await renderScanOverSteel()
+
+        await playScenario(app, scenario, 2300)
+
+        expect(app.services.audio.cues).toEqual(['fault'])
     })
 
     it('stops showing the last strength within 700 ms', async () => {

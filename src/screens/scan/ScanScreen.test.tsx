@@ -137,6 +137,10 @@ describe('peak hold', () => {
         return app
     }
 
+    function queryPeakButton() {
+        return screen.queryByRole('button', { name: 'Dismiss peak 100' })
+    }
+
     it('saves the peak once the live strength has fallen', async () => {
         const app = await passSteel()
 
@@ -154,6 +158,46 @@ describe('peak hold', () => {
         expect(screen.getByHintText('Peak 100')).toHaveTextContent(
             /Save point to room/,
         )
+    })
+
+    it('keeps the peak in Camera spots', async () => {
+        const app = await passSteel()
+
+        await app.pressButton('Camera spots')
+        await advanceTime(500)
+
+        expect(app.getPathname()).toBe('/camera-spots')
+        expect(queryPeakButton()).toBeOnTheScreen()
+    })
+
+    it.each([
+        [20_000, true],
+        [31_000, false],
+    ])(
+        'after %d ms in the background, holds the peak: %s',
+        async (durationMs, expected) => {
+            const app = await passSteel()
+            await app.setControls({ appState: 'background' })
+
+            jest.setSystemTime(Date.now() + durationMs)
+            await app.setControls({ appState: 'active' })
+            await advanceTime(500)
+
+            expect(queryPeakButton() !== null).toBe(expected)
+        },
+    )
+
+    it('discards the peak when the sensitivity changes', async () => {
+        const app = await passSteel()
+
+        await app.openTab('Settings')
+        await app.user.press(screen.getByRole('radio', { name: 'Low' }))
+        await app.openTab('Scan')
+        await advanceTime(500)
+
+        expect(
+            screen.getByText('Live 0', { includeHiddenElements: true }),
+        ).toBeOnTheScreen()
     })
 
     it('shows that a tap saves the live reading after the peak is dismissed', async () => {

@@ -107,16 +107,24 @@ describe('errors', () => {
         expect(app.getPathname()).toBe('/')
     })
 
-    it('shows a message when a screen throws', async () => {
+    function renderThrowingScreen() {
         // React logs the error that the boundary catches.
         jest.mocked(console.error).mockImplementation(() => undefined)
-        const services = createFakeServices()
-        services.keepAwake.acquireLock = () => {
-            throw new Error('Injected failure')
-        }
+        return renderApp({ controls: { wakeLock: 'throws' } })
+    }
 
-        await renderApp({ services })
+    it('shows a message when a screen throws', async () => {
+        await renderThrowingScreen()
 
         expect(screen.getByText('Something went wrong')).toBeOnTheScreen()
+    })
+
+    it('resumes scanning on Retry after a screen threw', async () => {
+        const app = await renderThrowingScreen()
+        await app.setControls({ wakeLock: 'works' })
+
+        await app.pressButton('Retry')
+
+        expect(app.services.magnetometer.getListenerCount()).toBe(1)
     })
 })

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
+import { FeatureRow } from '../../components/FeatureRow'
 import { Screen } from '../../components/Screen'
 import { SecondaryText } from '../../components/SecondaryText'
 import {
@@ -14,6 +15,12 @@ const TIPS = [
     { key: 'magneticCase', TipIllustration: MagneticCaseIllustration },
     { key: 'zigzag', TipIllustration: ZigzagIllustration },
     { key: 'load', TipIllustration: LoadIllustration },
+] as const
+
+const SOUNDS = [
+    { key: 'beep', icon: 'radar', tone: 'primary' },
+    { key: 'warning', icon: 'flash', tone: 'error' },
+    { key: 'fault', icon: 'access-point-off', tone: 'error' },
 ] as const
 
 export function TipsScreen(): ReactNode {
@@ -34,6 +41,18 @@ export function TipsScreen(): ReactNode {
                         {t(`tips.${key}.description`)}
                     </SecondaryText>
                 </View>
+            ))}
+            <Text role="heading" variant="titleLarge">
+                {t('tips.sounds.title')}
+            </Text>
+            {SOUNDS.map(({ key, icon, tone }) => (
+                <FeatureRow
+                    key={key}
+                    icon={icon}
+                    tone={tone}
+                    title={t(`tips.sounds.${key}.title`)}
+                    description={t(`tips.sounds.${key}.description`)}
+                />
             ))}
         </Screen>
     )

@@ -4,6 +4,7 @@ import {
     type AudioPlayer,
 } from 'expo-audio'
 import beepSound from '../../../assets/sounds/beep.wav'
+import faultSound from '../../../assets/sounds/fault.wav'
 import peakSound from '../../../assets/sounds/peak.wav'
 import warningSound from '../../../assets/sounds/warning.wav'
 import {
@@ -40,6 +41,7 @@ function createTonePlayer(): TonePlayer {
         players.set('oddBeep', createNativePlayer(beepSound))
         players.set('peak', createNativePlayer(peakSound))
         players.set('warning', createNativePlayer(warningSound))
+        players.set('fault', createNativePlayer(faultSound))
     }
 
     const loading = loadPlayers()

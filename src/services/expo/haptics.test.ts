@@ -19,6 +19,7 @@ describe('vibrate', () => {
     it.each([
         ['peak', NotificationFeedbackType.Success],
         ['warning', NotificationFeedbackType.Warning],
+        ['fault', NotificationFeedbackType.Error],
     ] as const)(
         'plays the %s cue as the %s notification',
         async (cue, expectedType) => {

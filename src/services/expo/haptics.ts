@@ -11,6 +11,7 @@ const VIBRATIONS: Record<HapticPattern, () => Promise<void>> = {
     pulse: () => impactAsync(ImpactFeedbackStyle.Medium),
     peak: () => notificationAsync(NotificationFeedbackType.Success),
     warning: () => notificationAsync(NotificationFeedbackType.Warning),
+    fault: () => notificationAsync(NotificationFeedbackType.Error),
 }
 
 export function createHapticsService(): HapticsService {

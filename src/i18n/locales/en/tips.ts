@@ -15,4 +15,19 @@ export const tips = {
         description:
             'A cable only has a field while current flows. Switch on a kettle or heater, and try its own cable first. No signal never means no wire.',
     },
+    sounds: {
+        title: 'What the sounds mean',
+        beep: {
+            title: 'Beeps',
+            description: 'The faster and higher, the stronger the signal.',
+        },
+        warning: {
+            title: 'Two high tones, alternating',
+            description: 'A possible powered line while you scan for metal.',
+        },
+        fault: {
+            title: 'Three low tones, falling',
+            description: 'Nothing is being measured. Look at the screen.',
+        },
+    },
 }
