@@ -6,7 +6,7 @@ export interface ExportedFile extends SharedFile {
     bytes: Uint8Array
 }
 
-/** What lies beyond the system dialogs: the receiver of exported files and the source of picked ones. */
+/** The receiver of exported files and the source of picked files. */
 interface SharingBackend {
     exportFile(file: ExportedFile): void
     pickFile(): Promise<Uint8Array | null>

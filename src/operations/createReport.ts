@@ -1,5 +1,9 @@
 import pTimeout from 'p-timeout'
-import type { RoomDetail, ScanPoint } from '../domain/room'
+import {
+    listSnapshotNames,
+    type RoomDetail,
+    type ScanPoint,
+} from '../domain/room'
 import { createExportFileName } from '../report/fileName'
 import type { Localization } from '../report/localization'
 import { getPaperSize } from '../report/paper'
@@ -57,10 +61,8 @@ async function loadPhotos(
     points: ScanPoint[],
     signal: AbortSignal,
 ): Promise<ReportPhoto[]> {
-    const snapshotUris = new Set(
-        points.flatMap((point) => point.snapshotUri ?? []),
-    )
-    const options = selectJpegOptions(snapshotUris.size)
+    const snapshotUris = listSnapshotNames(points)
+    const options = selectJpegOptions(snapshotUris.length)
     const photos: ReportPhoto[] = []
     for (const snapshotUri of snapshotUris) {
         signal.throwIfAborted()

@@ -49,7 +49,7 @@ async function appendPoint(
     })
     const point = parseOrThrow(scanPointSchema, {
         ...fields,
-        pointNumber: lastPointNumber + 1,
+        pointNumber: lastPointNumber,
         createdAt: new Date().toISOString(),
     })
     await insertScanPoints(connection, [point])

@@ -61,7 +61,7 @@ function applyPointChanges(
         .map((point) => ({ ...point, ...changesById.get(point.id) }))
 }
 
-/** Advances a room's `updatedAt`, applies `changes`, and returns the record as it was before. */
+/** Advances a room's `updatedAt`, applies `changes`, and returns the updated record. */
 export async function recordRoomChange(
     connection: DatabaseConnection,
     roomId: string,
@@ -72,15 +72,16 @@ export async function recordRoomChange(
         throw new StorageError('roomNotFound', `No room has id ${roomId}`)
     }
     const { name = record.room.name, addedPointCount = 0 } = changes
-    await updateRoomRow(connection, {
+    const updatedRecord = {
         room: {
             ...record.room,
             name,
             updatedAt: getNextUpdatedAt(record.room),
         },
         lastPointNumber: record.lastPointNumber + addedPointCount,
-    })
-    return record
+    }
+    await updateRoomRow(connection, updatedRecord)
+    return updatedRecord
 }
 
 /** Returns all rooms, the most recently updated first. */

@@ -1,7 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react'
 import type { RestorePlan } from '../domain/restorePlan'
-import { toStorageFailure, type StorageFailure } from '../domain/storageError'
 import type { RoomDetail, RoomSummary, ScanPoint } from '../domain/room'
+import { toStorageFailure, type StorageFailure } from '../domain/storageError'
 import {
     createBackup,
     getStorageTotals,
