@@ -25,7 +25,7 @@ export const backup = {
     restore: {
         title: 'Restore',
         description:
-            'First you see what will be added. No room, point or photo on this phone is lost.',
+            'First you see what will be added. Nothing on this phone is deleted.',
         choose: 'Choose backup file',
         sizeLimit: 'Zip files of up to {{gigabytes, number}} GB',
         restored_one: '{{count}} room restored',
