@@ -20,6 +20,8 @@ interface Props {
         isBusy?: boolean
     }
     readonly dismissLabel?: string
+    /** Ignores a tap outside the dialog, for one whose dismissal cancels running work. */
+    readonly isBackdropInert?: boolean
     readonly onDismiss: () => void
     readonly children?: ReactNode
 }
@@ -31,6 +33,7 @@ export function AppDialog({
     error,
     confirm,
     dismissLabel,
+    isBackdropInert,
     onDismiss,
     children,
 }: Props): ReactNode {
@@ -47,7 +50,8 @@ export function AppDialog({
         <Portal>
             <Dialog
                 visible
-                dismissable={!confirm?.isBusy}
+                dismissable={!confirm?.isBusy && !isBackdropInert}
+                dismissableBackButton={!confirm?.isBusy}
                 onDismiss={onDismiss}
                 style={[styles.dialog, { marginBottom: keyboardHeight + 24 }]}
             >
