@@ -79,7 +79,7 @@ export function CameraSpotsScreen(): ReactNode {
                         icon="undo"
                         label={t('common.undo')}
                         disabled={draft.isBusy || draft.spots.length === 0}
-                        onPress={draft.removeLastSpot}
+                        onPress={draft.undoLastSpot}
                     />
                     <MuteButton />
                 </>

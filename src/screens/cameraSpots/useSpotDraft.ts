@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import type { Spot } from '../../components/HeatSpot'
+import { usePeakHold } from '../../context/PeakHoldProvider'
 import { useServices } from '../../context/ServicesContext'
 import type { CapturedReading } from '../../domain/room'
 import { useExclusiveAction } from '../../hooks/useExclusiveAction'
@@ -23,12 +24,14 @@ export interface SpotDraft {
     selectWall: (startCornerId: string) => void
     setErrorMessage: (message: string | null) => void
     addSpot: (spot: Omit<DraftSpot, 'id'>) => void
-    removeLastSpot: () => void
+    /** Removes the last spot and holds its reading again, so that the next tap can correct its position. */
+    undoLastSpot: () => void
     resetDraft: () => void
 }
 
 export function useSpotDraft(): SpotDraft {
     const { files, system } = useServices()
+    const peakHold = usePeakHold()
     const { isRunning, runExclusively } = useExclusiveAction()
     const [snapshot, setSnapshot] = useState<ImageFile | null>(null)
     const [spots, setSpots] = useState<DraftSpot[]>([])
@@ -65,7 +68,9 @@ export function useSpotDraft(): SpotDraft {
             setSpots([...spots, { ...spot, id: system.createId() }])
             setErrorMessage(null)
         },
-        removeLastSpot: () => {
+        undoLastSpot: () => {
+            const { strength, deltaUt, mode, pulsing } = spots[spots.length - 1]
+            peakHold.restorePeak({ strength, deltaUt, mode, pulsing })
             setSpots(spots.slice(0, -1))
         },
         resetDraft: () => {
