@@ -12,18 +12,21 @@ import {
 const MAX_CANVAS_WIDTH_PX = 1800
 /** Supersamples small text on a low-density screen. The browser aliases a larger reduction. */
 const MIN_PIXEL_RATIO = 2
+/** A relative margin scales with the zoom, which keeps the pinched position under the fingers. */
+const MARGIN_PERCENT = 3
 
 interface Props {
     readonly page: PDFPageProxy
-    /** The displayed width as a multiple of the viewport's. */
+    /** 1 fits the page to the viewport's width. */
     readonly zoom: number
     readonly onLoad: () => void
     readonly onError: () => void
 }
 
 function PageCanvas({ page, zoom, onLoad, onError }: Props): ReactNode {
+    const sheetWidthPx = innerWidth * zoom * (1 - (2 * MARGIN_PERCENT) / 100)
     const canvasWidthPx = Math.min(
-        innerWidth * zoom * Math.max(devicePixelRatio, MIN_PIXEL_RATIO),
+        sheetWidthPx * Math.max(devicePixelRatio, MIN_PIXEL_RATIO),
         MAX_CANVAS_WIDTH_PX,
     )
     const scale = canvasWidthPx / page.getViewport({ scale: 1 }).width
@@ -106,8 +109,7 @@ export function PdfPage(props: Props): ReactNode {
 
 const styles = {
     sheet: {
-        // Percentages scale with the zoom, which keeps the pinched position under the fingers.
-        margin: '0 3% 3%',
+        margin: `0 ${MARGIN_PERCENT}% ${MARGIN_PERCENT}%`,
         overflow: 'hidden',
         borderRadius: 4,
         backgroundColor: 'white',
