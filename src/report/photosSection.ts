@@ -84,7 +84,7 @@ function createMissingPhotoBlock(text: string): Block {
 function createFigure(
     photo: Block,
     points: ScanPoint[],
-    { t, formatters }: Localization,
+    { formatters }: Localization,
 ): Block {
     const { wallLabel, createdAt } = points[0]
     return {

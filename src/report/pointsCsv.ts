@@ -25,7 +25,9 @@ function createLengthColumn(
         `${title} (${lengthUnit})`,
         (point) => {
             const lengthCm = getLengthCm(point)
-            if (lengthCm === null) return ''
+            if (lengthCm === null) {
+                return ''
+            }
             return units === 'cm'
                 ? formatNumber(lengthCm, 1)
                 : formatNumber(lengthCm / CM_PER_INCH, 2)
@@ -69,12 +71,7 @@ function createColumns(
         ),
         [
             t('report.csv.position'),
-            (point) =>
-                t(
-                    point.positionSource === 'typed'
-                        ? 'report.csv.measured'
-                        : 'report.csv.approximate',
-                ),
+            (point) => t(`report.csv.positions.${point.positionSource}`),
         ],
         [t('report.columns.strength'), (point) => point.strength],
         [

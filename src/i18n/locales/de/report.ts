@@ -54,8 +54,11 @@ export const report: typeof english = {
     csv: {
         failed: 'Die Punkte konnten nicht exportiert werden. Versuche es noch einmal.',
         position: 'Position',
-        measured: 'Gemessen',
-        approximate: 'Ungefähr',
+        positions: {
+            typed: 'Gemessen',
+            tapped: 'Ungefähr',
+            camera: 'Aus einem Foto abgeleitet',
+        },
         planX: 'Grundriss, ab Westen',
         planY: 'Grundriss, ab Norden',
         band: 'Signal',

@@ -40,8 +40,7 @@ export const report = {
         mode: 'Mode',
         time: 'Time',
     },
-    wallCaption:
-        '{{size}}, seen from inside · distances and heights in {{unit}}',
+    wallCaption: '{{size}}, seen from inside · unit: {{unit}}',
     photos: 'Photos',
     missingPhoto: 'Photo unavailable',
     methodTitle: 'Method and limits',
@@ -51,8 +50,11 @@ export const report = {
     csv: {
         failed: 'Could not export the points. Try again.',
         position: 'Position',
-        measured: 'Measured',
-        approximate: 'Approximate',
+        positions: {
+            typed: 'Measured',
+            tapped: 'Approximate',
+            camera: 'Derived from a photo',
+        },
         planX: 'Plan, from west',
         planY: 'Plan, from north',
         band: 'Signal',
