@@ -93,10 +93,17 @@ function isTrueForHalf(
     let trueCount = 0
     let falseCount = 0
     for (const value of values) {
-        if (predicate(value)) trueCount += 1
-        else falseCount += 1
-        if (trueCount >= values.length / 2) return true
-        if (falseCount > values.length / 2) break
+        if (predicate(value)) {
+            trueCount += 1
+        } else {
+            falseCount += 1
+        }
+        if (trueCount >= values.length / 2) {
+            return true
+        }
+        if (falseCount > values.length / 2) {
+            break
+        }
     }
     return false
 }
@@ -115,8 +122,9 @@ function measureTone(
         )
     }
 
-    if (differences.length < MIN_DIFFERENCE_COUNT)
+    if (differences.length < MIN_DIFFERENCE_COUNT) {
         return { amplitudeUt: 0, isAboveNoise: false }
+    }
     const amplitudeUt = computeAmplitudeUt(frequencyHz)
     if (
         amplitudeUt < MIN_AMPLITUDE_UT ||
@@ -148,12 +156,15 @@ function isCableTone(
     wasDetected: boolean,
 ): boolean {
     // A vibration that outlasts its excluded interval inflates the undisturbed amplitude.
-    if (!wasDetected)
+    if (!wasDetected) {
         return (
             undisturbed.isAboveNoise &&
             full.amplitudeUt >= MIN_AMPLITUDE_RATIO * undisturbed.amplitudeUt
         )
-    if (undisturbed.isAboveNoise) return full.amplitudeUt > 0
+    }
+    if (undisturbed.isAboveNoise) {
+        return full.amplitudeUt > 0
+    }
     // Rapid vibrations leave few undisturbed samples, so all samples may continue a detection.
     return (
         full.isAboveNoise &&
@@ -171,7 +182,9 @@ function measureCableUt(
         ({ isDisturbed }) => !isDisturbed,
     )
     const tone = measureTone(undisturbedDifferences, frequencyHz, window)
-    if (tone.amplitudeUt === 0) return 0
+    if (tone.amplitudeUt === 0) {
+        return 0
+    }
 
     const hasVibration = undisturbedDifferences.length < differences.length
     const isDetected = hasVibration
@@ -197,7 +210,9 @@ export function measureMainsToneUt(
         const canFade =
             sampleRateHz / 2 - computeAliasHz(hz, sampleRateHz) <
             FADING_MARGIN_HZ
-        if (amplitudeUt > 0 || !canFade) return amplitudeUt
+        if (amplitudeUt > 0 || !canFade) {
+            return amplitudeUt
+        }
         // The tone reverses its sign at a fade, so the two halves of the window cancel.
         return measureCableUt(
             { sampleRateHz, samples: samples.slice(samples.length / 2) },

@@ -81,7 +81,9 @@ function computeExplainedFraction(
         listCandidateFrequenciesHz(magnitudes, sampleRateHz),
         computeFraction,
     )
-    if (coarseHz === undefined) return 0
+    if (coarseHz === undefined) {
+        return 0
+    }
     return Math.max(
         ...FINE_OFFSETS_HZ.map((offsetHz) =>
             computeFraction(Math.max(coarseHz + offsetHz, MIN_FREQUENCY_HZ)),
@@ -106,8 +108,9 @@ export function measureOscillationUt(
     if (
         samples.length < MIN_SAMPLE_COUNT ||
         samples[samples.length - 1].t - samples[0].t < MIN_DURATION_MS
-    )
+    ) {
         return 0
+    }
 
     const amplitudeUt = measureFluctuationUt(
         samples.map(({ mag }) => mag),

@@ -177,6 +177,19 @@ describe('periodic oscillation', () => {
         ).toBe(0)
     })
 
+    it.each([
+        [1, 860, false],
+        [2, 960, true],
+    ])(
+        'after %d periodic windows, at %d ms, sets pulsing to %s',
+        (_, durationMs, expected) => {
+            expect(
+                getLastReading({ durationMs, getOffsetUt: createSine(2.5, 8) })
+                    .wire.pulsing,
+            ).toBe(expected)
+        },
+    )
+
     it('derives the strength from the amplitude', () => {
         expect(
             getLastReading({

@@ -1,6 +1,6 @@
 import { canObserveMains, measureMainsToneUt } from './mainsTone'
 import { measureOscillationUt } from './oscillation'
-import type { WindowSample } from './sampleWindow'
+import type { SampleWindow, WindowSample } from './sampleWindow'
 import { measureSampleRateHz } from './spectrum'
 
 const WINDOW_DURATION_MS = 1000
@@ -29,6 +29,15 @@ export function createWireDetector(
     let results: (Amplitudes & { timestampMs: number })[] = []
     let state: WireState = { mainsUt: 0, oscillationUt: 0, mayMissMains: false }
     let nextAnalysisMs = startMs + FIRST_ANALYSIS_DELAY_MS
+    let wasOscillating = false
+
+    /** Hand motion can fit a sine in a single window, so a detection starts with the second in a row. */
+    function confirmOscillationUt(window: SampleWindow): number {
+        const amplitudeUt = measureOscillationUt(window, noiseStd)
+        const isConfirmed = wasOscillating || state.oscillationUt > 0
+        wasOscillating = amplitudeUt > 0
+        return isConfirmed ? amplitudeUt : 0
+    }
 
     function analyzeWindow(timestampMs: number): WireState {
         samples = samples.filter(
@@ -36,8 +45,7 @@ export function createWireDetector(
         )
         const window = { samples, sampleRateHz: measureSampleRateHz(samples) }
         const mainsUt = measureMainsToneUt(window, state.mainsUt > 0)
-        const oscillationUt =
-            mainsUt > 0 ? 0 : measureOscillationUt(window, noiseStd)
+        const oscillationUt = mainsUt > 0 ? 0 : confirmOscillationUt(window)
 
         results = results.filter(
             (result) => timestampMs - result.timestampMs <= HOLD_DURATION_MS,
