@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import type { SensorScenarioName } from '../../dev/magnetometer.fake'
 import { test as baseTest } from '../support/test'
 
@@ -40,12 +40,15 @@ test('Scan readings', async ({
     await playScenario('steel-approach', 2300)
     await captureScreen('scan-medium')
     await playScenario('screw-stop', 10_000)
+    await expect(page.getByText(t('scan.bands.strong'))).toBeVisible()
     await captureScreen('scan-strong')
     await playScenario('rest', 1500)
     await captureScreen('scan-peak-held')
     await pressButton(t('scan.mute'))
     await playScenario('screw-pass', 1300)
     await captureScreen('scan-muted')
+    await playScenario('cable-60-hz', 2000)
+    await captureScreen('scan-metal-pulsing')
 })
 
 test('Scan in Wire mode', async ({

@@ -10,6 +10,10 @@ test('settings', async ({ page, t, launchApp, pressButton, captureScreen }) => {
 
     await pressButton(t('tips.title'))
     await captureScreen('tips')
+    await page
+        .getByText(t('tips.sounds.fault.description'))
+        .scrollIntoViewIfNeeded()
+    await captureScreen('tips-sounds')
     await pressButton(t('common.back'))
 
     await pressButton(t('safety.title'))

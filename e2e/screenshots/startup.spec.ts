@@ -27,3 +27,22 @@ test('unknown link', async ({ page, t, launchApp, captureScreen }) => {
     await expect(page.getByText(t('startup.unknownLink.title'))).toBeVisible()
     await captureScreen('start-unknown-link')
 })
+
+test('unexpected error', async ({
+    page,
+    t,
+    launchApp,
+    captureScreen,
+    consoleMessages,
+}) => {
+    await launchApp({ controls: { wakeLock: 'throws' } })
+    await expect(
+        page.getByText(t('startup.unexpectedError.title')),
+    ).toBeVisible()
+    await captureScreen('start-unexpected-error')
+
+    // React logs the error that the boundary catches.
+    expect(consoleMessages.splice(0)).toEqual([
+        expect.stringContaining('wakeLock is set to throws'),
+    ])
+})

@@ -25,6 +25,7 @@ interface Props extends Pick<ScanSharedValues, 'level' | 'pulseCount'> {
     /** Null when there is no live reading. */
     readonly strength: number | null
     readonly peakStrength: number | null
+    readonly isPulsing: boolean
 }
 
 /** The main gauge, scaled to the space that the rest of the screen leaves. */
@@ -33,6 +34,7 @@ export function ArcGauge({
     pulseCount,
     strength,
     peakStrength,
+    isPulsing,
 }: Props): ReactNode {
     const { t } = useTranslation()
     const { colors, signal, signalText, dark } = useAppTheme()
@@ -42,8 +44,11 @@ export function ArcGauge({
         Math.min(width / GAUGE_WIDTH, height / GAUGE_HEIGHT, MAX_SCALE),
     )
     const band = strength === null ? null : getBand(strength)
+    // In Metal mode, a possible powered line can have a strength of 0, and must not appear green.
+    const colorKey = isPulsing && band === 'low' ? 'wire' : band
     // In light mode, the signal colours have a contrast below 4.5 on the tinted rings.
-    const bandTextColor = band && dark ? signalText[band] : colors.onSurface
+    const bandTextColor =
+        colorKey && dark ? signalText[colorKey] : colors.onSurface
 
     return (
         <View onLayout={onLayout} style={styles.container}>
@@ -59,7 +64,7 @@ export function ArcGauge({
             >
                 <GaugeScale
                     level={level}
-                    color={band ? signal[band] : 'transparent'}
+                    color={colorKey ? signal[colorKey] : 'transparent'}
                     peakStrength={peakStrength}
                 />
                 <View
@@ -74,8 +79,8 @@ export function ArcGauge({
                     <GaugeRings
                         pulseCount={pulseCount}
                         color={
-                            band && band !== 'low'
-                                ? signal[band]
+                            colorKey && colorKey !== 'low'
+                                ? signal[colorKey]
                                 : colors.outline
                         }
                     />

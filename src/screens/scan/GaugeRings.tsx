@@ -28,7 +28,9 @@ export function GaugeRings({ pulseCount, color }: Props): ReactNode {
     useAnimatedReaction(
         () => pulseCount.get(),
         (_count, previousCount) => {
-            if (previousCount === null) return
+            if (previousCount === null) {
+                return
+            }
             pulseScale.set(
                 withSequence(
                     withTiming(PULSE_SCALE, { duration: 40 }),

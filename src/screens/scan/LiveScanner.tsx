@@ -27,6 +27,7 @@ export function LiveScanner(): ReactNode {
     const noticeType = useScanNoticeType(scanner)
     const { readout, level, trace, pulseCount, clearPeak } = scanner
     const strength = readout?.live.strength ?? null
+    const isPulsing = readout?.live.pulsing ?? false
     const heldPeak = readout?.heldPeak ?? null
 
     return (
@@ -42,6 +43,7 @@ export function LiveScanner(): ReactNode {
                         pulseCount={pulseCount}
                         strength={strength}
                         peakStrength={heldPeak?.strength ?? null}
+                        isPulsing={isPulsing}
                     />
                     <View style={styles.tipsButton}>
                         <IconAction
@@ -55,7 +57,7 @@ export function LiveScanner(): ReactNode {
                     </View>
                 </View>
                 <View style={styles.chips}>
-                    {readout?.live.pulsing ? (
+                    {isPulsing ? (
                         <PoweredLineLabel />
                     ) : (
                         <ScanChips

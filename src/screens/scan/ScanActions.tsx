@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon, Text } from 'react-native-paper'
 import { ActionButton } from '../../components/ActionButton'
 import { usePremiumGate } from '../../context/PremiumProvider'
@@ -9,6 +9,9 @@ import { useSavePoint } from '../../hooks/useSavePoint'
 import type { Scanner } from '../../hooks/useScanner'
 import { useAppTheme } from '../../theme/theme'
 import { TABULAR_FIGURES } from '../../theme/typography'
+
+/** The window width, at a font scale of 1, that both full labels need to stay on one line. */
+const MIN_WIDTH_FOR_FULL_LABELS = 355
 
 interface Props {
     readonly scanner: Scanner
@@ -23,6 +26,8 @@ export function ScanActions({
     const router = useRouter()
     const savePoint = useSavePoint()
     const { isPremium, runPremiumAction } = usePremiumGate()
+    const { width, fontScale } = useWindowDimensions()
+    const isCompact = width / fontScale < MIN_WIDTH_FOR_FULL_LABELS
     const premiumHint = isPremium ? undefined : t('scan.premiumHint')
     const tapLabelKey =
         readout?.tapReading === readout?.live ? 'scan.live' : 'scan.peak'
@@ -38,7 +43,9 @@ export function ScanActions({
 
     function saveTapReading(): void {
         const reading = captureReading()
-        if (reading) savePoint(reading)
+        if (reading) {
+            savePoint(reading)
+        }
     }
 
     return (
@@ -46,7 +53,9 @@ export function ScanActions({
             <ActionButton
                 variant="tonal"
                 icon="camera-outline"
-                label={t('scan.cameraSpots')}
+                label={t(
+                    isCompact ? 'scan.cameraSpotsShort' : 'scan.cameraSpots',
+                )}
                 isLocked={!isPremium}
                 accessibilityHint={premiumHint}
                 onPress={openCameraSpots}
@@ -54,12 +63,12 @@ export function ScanActions({
             />
             <ActionButton
                 icon="map-marker-plus-outline"
-                label={t('scan.savePoint')}
+                label={t(isCompact ? 'scan.savePointShort' : 'scan.savePoint')}
                 isLocked={!isPremium}
                 isDisabled={!readout}
                 accessibilityHint={premiumHint ?? tapLabel}
                 onPress={saveTapReading}
-                style={[styles.button, styles.saveButton]}
+                style={styles.button}
             />
             {isPremium && readout && (
                 <View
@@ -100,11 +109,10 @@ const styles = StyleSheet.create({
     // The vertical padding keeps a wrapped label below the badge.
     button: {
         flexGrow: 1,
-        maxWidth: '60%',
+        flexShrink: 1,
         paddingHorizontal: 12,
         paddingVertical: 8,
     },
-    saveButton: { flexShrink: 1 },
     badge: {
         position: 'absolute',
         bottom: '100%',

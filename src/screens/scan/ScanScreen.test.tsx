@@ -85,6 +85,16 @@ describe('powered lines', () => {
         expect(screen.getByText(POWERED_LINE_LABEL)).toBeOnTheScreen()
     })
 
+    it('gives the gauge the powered line colour at a Metal strength of 0', async () => {
+        const app = await renderScan()
+
+        await playScenario(app, 'cable-60-hz', 1000)
+
+        expect(screen.getAllByTestId('gauge-ring')[0]).toHaveStyle({
+            backgroundColor: '#6D3FC9',
+        })
+    })
+
     it('plays one warning in Metal mode', async () => {
         const app = await renderScan()
 

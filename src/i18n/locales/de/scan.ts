@@ -11,7 +11,7 @@ export const scan: typeof english = {
     bands: { low: 'Schwach', medium: 'Mittel', strong: 'Stark' },
     strength: 'Signalstärke',
     strengthValue: '{{strength}} von 100, {{band}}',
-    noReading: 'Kein Messwert',
+    noReading: 'Kein Wert',
     poweredLine: 'mögliche Stromleitung (Schätzung)',
     peak: 'Spitze {{strength}}',
     live: 'Aktuell {{strength}}',
@@ -25,7 +25,9 @@ export const scan: typeof english = {
     graphEnd: 'jetzt',
     pinpoint: 'Feinsuche',
     cameraSpots: 'Kamera',
+    cameraSpotsShort: 'Kamera',
     savePoint: 'Punkt speichern',
+    savePointShort: 'Speichern',
     premiumHint: 'Benötigt Premium',
     noMagnetometer: {
         title: 'Dieses Gerät hat kein Magnetometer',

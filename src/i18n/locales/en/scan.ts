@@ -23,7 +23,9 @@ export const scan = {
     graphEnd: 'now',
     pinpoint: 'Pinpoint',
     cameraSpots: 'Camera spots',
+    cameraSpotsShort: 'Camera',
     savePoint: 'Save point to room',
+    savePointShort: 'Save point',
     premiumHint: 'Needs Premium',
     noMagnetometer: {
         title: 'This device has no magnetometer',
