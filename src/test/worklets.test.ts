@@ -13,8 +13,7 @@ const METRO_CALLER = {
 function listWorkletClosures(filePath: string) {
     const result = transformFileSync(filePath, {
         presets: ['babel-preset-expo'],
-        // Under Jest, the preset cannot resolve this plugin by itself.
-        plugins: ['react-native-worklets/plugin'],
+        compact: false,
         caller: METRO_CALLER,
     })
     return result?.code?.match(/\.__closure = [^;]*/g) ?? []
