@@ -105,7 +105,9 @@ export function createFakeMagnetometer(haptics: FakeHaptics): FakeMagnetometer {
     }
 
     function restartStreams(): void {
-        for (const restartStream of restartCallbacks) restartStream()
+        for (const restartStream of restartCallbacks) {
+            restartStream()
+        }
     }
     controls.sensorScenario.subscribe(restartStreams)
     controls.sensorPhone.subscribe(restartStreams)

@@ -7,7 +7,11 @@ import { createSample, type Sample } from '../src/domain/signal/sample'
 import { scaleVector, ZERO_VECTOR } from '../src/domain/signal/vector'
 import { createWaypointPath, repeatPath } from './simulator/paths'
 import type { Phone } from './simulator/phones'
-import { FAINT_SCREW_PASS, FAINT_SCREW_RETURN } from './simulator/pinpointWalls'
+import {
+    CLOSER_RETURN,
+    FAINT_SCREW_PASS,
+    FAINT_SCREW_RETURN,
+} from './simulator/pinpointWalls'
 import { createCable, createScrew, type FieldSource } from './simulator/sources'
 import {
     createWallSimulator,
@@ -104,6 +108,7 @@ export const SENSOR_SCENARIOS = {
     },
     'faint-screw-pass': FAINT_SCREW_PASS,
     'faint-screw-return': FAINT_SCREW_RETURN,
+    'closer-return': CLOSER_RETURN,
     interference: {
         sources: [createOffset((timeMs) => 15 + 12 * Math.sin(timeMs / 250))],
     },

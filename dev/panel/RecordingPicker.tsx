@@ -19,7 +19,9 @@ export function RecordingPicker({ magnetometer }: Props): ReactNode {
 
     async function playRecording(): Promise<void> {
         const { assets } = await getDocumentAsync()
-        if (!assets) return
+        if (!assets) {
+            return
+        }
         const response = await fetch(assets[0].uri)
         const { samples } = parseRecording(await response.text())
 

@@ -73,7 +73,9 @@ function getCell(row: Row, columns: string[], name: string): string {
 
 function parseNumber(row: Row, columns: string[], name: string): number {
     const text = getCell(row, columns, name)
-    if (NON_FINITE_PATTERN.test(text)) return NaN
+    if (NON_FINITE_PATTERN.test(text)) {
+        return NaN
+    }
     const normalizedText = text.replace(',', '.').replace('−', '-')
     if (!NUMBER_PATTERN.test(normalizedText)) {
         throw new Error(

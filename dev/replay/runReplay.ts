@@ -23,9 +23,13 @@ function parseOptions(args: string[]): ReplayOptions {
         options: { 'noise-std': { type: 'string' } },
         allowPositionals: true,
     })
-    if (filePaths.length === 0) throw new Error('expected at least one FILE')
+    if (filePaths.length === 0) {
+        throw new Error('expected at least one FILE')
+    }
     const noiseText = values['noise-std']
-    if (noiseText === undefined) return { filePaths }
+    if (noiseText === undefined) {
+        return { filePaths }
+    }
 
     const noiseStd = Number(noiseText)
     if (noiseText.trim() === '' || !Number.isFinite(noiseStd) || noiseStd < 0) {

@@ -55,7 +55,9 @@ function useTraceAgeMs(trace: Props['trace']): DerivedValue<number> {
         () => endMs.get(),
         (timestampMs) => {
             clockMs.set(timestampMs)
-            if (isMotionReduced) return
+            if (isMotionReduced) {
+                return
+            }
             clockMs.set(
                 withTiming(timestampMs + TRACE_DURATION_MS, {
                     duration: TRACE_DURATION_MS,

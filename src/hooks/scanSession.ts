@@ -145,7 +145,9 @@ export function startScanSession<Output extends ScanOutput>(
         }
         idleMs += READOUT_INTERVAL_MS
         // A user who scans by ear would take the silence of a fault for an empty wall.
-        if (status.fault && !reportedFault) playFeedback({ type: 'fault' })
+        if (status.fault && !reportedFault) {
+            playFeedback({ type: 'fault' })
+        }
         reportedFault = status.fault
         options.onStatus(status)
     }

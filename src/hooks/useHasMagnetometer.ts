@@ -9,7 +9,9 @@ export function useHasMagnetometer(): boolean {
     const [hasMagnetometer, setHasMagnetometer] = useState(true)
 
     useEffect(() => {
-        if (!isScreenActive) return
+        if (!isScreenActive) {
+            return
+        }
         // A failed check does not show that the sensor is missing. The sample timeout covers that case.
         magnetometer.isAvailable().then(setHasMagnetometer, () => undefined)
     }, [magnetometer, isScreenActive])

@@ -24,7 +24,9 @@ export function useScanFeedback(isScanning: boolean): FeedbackPlayer {
     const [hasToneFailed, setHasToneFailed] = useState(false)
 
     useEffect(() => {
-        if (!isScanning || !isSoundOn) return
+        if (!isScanning || !isSoundOn) {
+            return
+        }
         const player = audio.createTonePlayer()
         playerRef.current = player
         return () => {
@@ -46,15 +48,23 @@ export function useScanFeedback(isScanning: boolean): FeedbackPlayer {
             () => true,
         )
         // Releasing a player can reject its pending tone.
-        if (playerRef.current !== player) return
+        if (playerRef.current !== player) {
+            return
+        }
         // Setting an unchanged value can still cost a render, up to 10 times a second.
-        if (hasFailed !== hasToneFailed) setHasToneFailed(hasFailed)
+        if (hasFailed !== hasToneFailed) {
+            setHasToneFailed(hasFailed)
+        }
     }
 
     function playFeedback(feedback: ScanFeedback): boolean {
-        if (playerRef.current) void playTone(playerRef.current, feedback)
+        if (playerRef.current) {
+            void playTone(playerRef.current, feedback)
+        }
         // A device without an actuator can reject the call, and scans with sound and colour alone.
-        if (isVibrationOn) haptics.vibrate(feedback.type).catch(() => undefined)
+        if (isVibrationOn) {
+            haptics.vibrate(feedback.type).catch(() => undefined)
+        }
         return isVibrationOn
     }
 

@@ -10,14 +10,26 @@ export function useScanNoticeType({
     hasAudioFailed,
 }: Scanner): ScanNoticeType | null {
     const calibration = useAppSelector((state) => state.calibration.current)
-    if (!calibration) return 'notCalibrated'
-    if (!readout) return fault
+    if (!calibration) {
+        return 'notCalibrated'
+    }
+    if (!readout) {
+        return fault
+    }
 
     const { reading, live, receivedAtMs } = readout
     const isWireIdle = live.mode === 'wire' && !live.pulsing
-    if (isWireIdle && reading.mayMissMains) return 'mayMissMains'
-    if (hasAudioFailed) return 'audioFailed'
-    if (reading.hasDrifted) return 'drifted'
-    if (isCalibrationStale(calibration, receivedAtMs)) return 'stale'
+    if (isWireIdle && reading.mayMissMains) {
+        return 'mayMissMains'
+    }
+    if (hasAudioFailed) {
+        return 'audioFailed'
+    }
+    if (reading.hasDrifted) {
+        return 'drifted'
+    }
+    if (isCalibrationStale(calibration, receivedAtMs)) {
+        return 'stale'
+    }
     return isWireIdle ? 'wireIdle' : null
 }

@@ -52,7 +52,9 @@ export function useScanSharedValues(): ScanSharedValueWriter {
         level.set(output.level)
         const values = pendingValuesRef.current
         values.push(output.graphValue ?? output.level)
-        if (values.length < READINGS_PER_TRACE_POINT) return
+        if (values.length < READINGS_PER_TRACE_POINT) {
+            return
+        }
         pendingValuesRef.current = []
         scheduleOnUI(extendTrace, trace, {
             timestampMs,

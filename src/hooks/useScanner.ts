@@ -75,12 +75,16 @@ export function useScanner<Output extends ScanOutput = ScanOutput>(
         return playFeedback(feedback)
     })
     const onStatus = useEffectEvent((nextStatus: ScanStatus<Output>) => {
-        if (!nextStatus.readout) display.clearLevel()
+        if (!nextStatus.readout) {
+            display.clearLevel()
+        }
         setStatus(nextStatus)
     })
 
     useEffect(() => {
-        if (!isScanning) return
+        if (!isScanning) {
+            return
+        }
         const releaseLock = keepAwake.acquireLock()
         const stopSession = startScanSession({
             magnetometer,

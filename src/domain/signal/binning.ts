@@ -40,13 +40,17 @@ export function createBinner(startMs: number): Binner {
 
     function addSample(sample: Sample): Bin[] {
         const bins: Bin[] = []
-        while (sample.t >= binEndMs) bins.push(closeBin())
+        while (sample.t >= binEndMs) {
+            bins.push(closeBin())
+        }
         sum = addVectors(sum, sample)
         sampleCount += 1
 
         // Waiting for the next sample to close the bin would delay feedback by one sample interval.
         const expectedNextMs = sample.t + (sample.t - previousMs)
-        if (expectedNextMs >= binEndMs) bins.push(closeBin())
+        if (expectedNextMs >= binEndMs) {
+            bins.push(closeBin())
+        }
         previousMs = sample.t
         return bins
     }

@@ -55,7 +55,9 @@ export function evaluateCalibration(
     samples: readonly Sample[],
 ): CalibrationResult {
     const validSamples = samples.filter(isValidSample)
-    if (!hasEnoughSamples(validSamples)) return { status: 'tooFewSamples' }
+    if (!hasEnoughSamples(validSamples)) {
+        return { status: 'tooFewSamples' }
+    }
 
     const baseline = computeBaseline(validSamples)
     // A saturated sensor repeats one value, so its noiseStd is low.

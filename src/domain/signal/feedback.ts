@@ -59,7 +59,9 @@ export function createFeedbackScheduler(): FeedbackScheduler {
                 getElapsedMs(lastAudibleMs) > DEBOUNCE_MS ||
                 getElapsedMs(lastPulseMs) >= computePulseIntervalMs(strength)
             lastAudibleMs = timestampMs
-            if (!isPulseDue) return null
+            if (!isPulseDue) {
+                return null
+            }
             lastPulseMs = timestampMs
             return { type: 'pulse', pitchHz: computePitchHz(strength) }
         },

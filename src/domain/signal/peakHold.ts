@@ -30,9 +30,15 @@ export function createPeakHold(): PeakHold {
     }
 
     function isNewPeak({ strength, pulsing }: CapturedReading): boolean {
-        if (pulsing && !previous?.pulsing) return true
-        if (strength - minStrength >= NEW_PEAK_RISE) return true
-        if (!peak) return minStrength === 0 && strength >= MIN_FEEDBACK_STRENGTH
+        if (pulsing && !previous?.pulsing) {
+            return true
+        }
+        if (strength - minStrength >= NEW_PEAK_RISE) {
+            return true
+        }
+        if (!peak) {
+            return minStrength === 0 && strength >= MIN_FEEDBACK_STRENGTH
+        }
         // A possible line can have a strength of 0 in Metal mode, and noise must not replace it.
         return strength > peak.strength && (pulsing || !peak.pulsing)
     }
@@ -53,8 +59,9 @@ export function createPeakHold(): PeakHold {
             if (
                 peak &&
                 Math.abs(timestampMs - peakTimestampMs) >= HOLD_DURATION_MS
-            )
+            ) {
                 clearPeak()
+            }
             if (isNewPeak(reading)) {
                 peak = reading
                 peakTimestampMs = timestampMs
@@ -72,7 +79,9 @@ export function selectTapReading(
     current: CapturedReading,
     peak: CapturedReading | null,
 ): CapturedReading {
-    if (!peak) return current
+    if (!peak) {
+        return current
+    }
     const hasLeftPeak =
         current.strength < peak.strength / 2 ||
         (peak.pulsing && !current.pulsing)

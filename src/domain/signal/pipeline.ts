@@ -120,7 +120,9 @@ function createSegment(
             latestMs = sample.t
             const isDisturbed = sample.t < disturbanceEndMs
             const wireState = detectWire({ ...sample, isDisturbed })
-            if (!isDisturbed) pendingPeaks.push(...detectPeaks(sample))
+            if (!isDisturbed) {
+                pendingPeaks.push(...detectPeaks(sample))
+            }
             return binner
                 .addSample(sample)
                 .map((bin) => createReading(bin, wireState))
@@ -152,7 +154,9 @@ export function createSignalPipeline(options: PipelineOptions): SignalPipeline {
 
     return {
         addSample: (sample) => {
-            if (!isValidSample(sample)) return []
+            if (!isValidSample(sample)) {
+                return []
+            }
             if (candidate && isConsecutive(candidate.getLatestMs(), sample.t)) {
                 segment = candidate
             }

@@ -19,7 +19,9 @@ const WIRE_RANGE_UT: Record<Sensitivity, number> = { low: 8, med: 5, high: 3 }
 const NOISE_FLOOR_FACTOR = 3
 
 export function getBand(strength: number): Band {
-    if (strength < MEDIUM_BAND.min) return 'low'
+    if (strength < MEDIUM_BAND.min) {
+        return 'low'
+    }
     return strength <= MEDIUM_BAND.max ? 'medium' : 'strong'
 }
 
@@ -44,7 +46,9 @@ export function computeWireStrength(
     amplitudeUt: number,
     sensitivity: Sensitivity,
 ): number {
-    if (amplitudeUt === 0) return 0
+    if (amplitudeUt === 0) {
+        return 0
+    }
     const fraction = amplitudeUt / WIRE_RANGE_UT[sensitivity]
     return clampStrength(
         MEDIUM_BAND.min + (MAX_STRENGTH - MEDIUM_BAND.min) * fraction,

@@ -49,8 +49,9 @@ function splitAtGaps(points: readonly TracePoint[]): TracePoint[][] {
     const segments: TracePoint[][] = []
     let previousMs = -Infinity
     for (const point of points) {
-        if (point.timestampMs - previousMs > MAX_POINT_INTERVAL_MS)
+        if (point.timestampMs - previousMs > MAX_POINT_INTERVAL_MS) {
             segments.push([])
+        }
         segments[segments.length - 1].push(point)
         previousMs = point.timestampMs
     }
@@ -89,7 +90,9 @@ export function createMarkerPath(
         const index = points.findIndex(
             ({ timestampMs }) => timestampMs >= markerMs,
         )
-        if (index <= 0) continue
+        if (index <= 0) {
+            continue
+        }
         const ageMs =
             points[points.length - 1].timestampMs - points[index].timestampMs
         path += `M${computeTraceX(ageMs, scale)},${computeTraceY(points[index].value, scale)}m0,-6l-6,-9h12Z`

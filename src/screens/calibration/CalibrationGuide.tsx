@@ -20,7 +20,9 @@ import type { CalibrationProgress } from './calibrationRun'
 import type { CalibrationStep } from './useCalibration'
 
 function getInterferenceBand(noiseStd: number): Band {
-    if (noiseStd > MAX_NOISE_STD_UT) return 'strong'
+    if (noiseStd > MAX_NOISE_STD_UT) {
+        return 'strong'
+    }
     return noiseStd > MAX_NOISE_STD_UT / 2 ? 'medium' : 'low'
 }
 

@@ -24,7 +24,9 @@ export function CalibrationScreen(): ReactNode {
     const { step, error, startCalibration, ...progress } = useCalibration()
 
     useEffect(() => {
-        if (step !== 'done') return
+        if (step !== 'done') {
+            return
+        }
         const timer = setTimeout(() => {
             router.dismissTo('/')
         }, RETURN_DELAY_MS)

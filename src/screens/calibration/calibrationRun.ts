@@ -25,7 +25,9 @@ export function startSampling(
 ): () => void {
     let latest = { fieldUt: 0, receivedAtMs: -Infinity }
     const unsubscribe = magnetometer.subscribe((sample) => {
-        if (!isValidSample(sample)) return
+        if (!isValidSample(sample)) {
+            return
+        }
         latest = { fieldUt: sample.mag, receivedAtMs: Date.now() }
         onSample?.(sample)
     })

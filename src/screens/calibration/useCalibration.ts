@@ -57,14 +57,18 @@ export function useCalibration(): CalibrationState & {
     })
 
     useEffect(() => {
-        if (!isPreviewing) return
+        if (!isPreviewing) {
+            return
+        }
         return startSampling(magnetometer, (fieldUt) => {
             setState((current) => ({ ...current, fieldUt }))
         })
     }, [isPreviewing, magnetometer])
 
     useEffect(() => {
-        if (!isRunning) return
+        if (!isRunning) {
+            return
+        }
         const releaseLock = keepAwake.acquireLock()
         const stopRun = startCalibrationRun(
             magnetometer,
@@ -74,7 +78,9 @@ export function useCalibration(): CalibrationState & {
             finishRun,
         )
         const unsubscribeFromAppState = appState.subscribe((nextState) => {
-            if (nextState === 'active') return
+            if (nextState === 'active') {
+                return
+            }
             stopRun()
             setState({ ...INITIAL_STATE, error: 'aborted' })
         })

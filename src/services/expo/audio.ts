@@ -36,7 +36,9 @@ function createTonePlayer(): TonePlayer {
             interruptionMode: 'mixWithOthers',
             shouldPlayInBackground: false,
         })
-        if (isReleased) return
+        if (isReleased) {
+            return
+        }
         players.set('evenBeep', createNativePlayer(beepSound))
         players.set('oddBeep', createNativePlayer(beepSound))
         players.set('peak', createNativePlayer(peakSound))
@@ -51,12 +53,16 @@ function createTonePlayer(): TonePlayer {
     async function playTone(name: PlayerName, rate: number): Promise<void> {
         await loading
         const player = players.get(name)
-        if (!player) return
+        if (!player) {
+            return
+        }
         // Android does not pause at the end of a tone, so the seek alone would restart it.
         player.pause()
         player.setPlaybackRate(rate)
         await player.seekTo(0, 0, 0)
-        if (!isReleased) player.play()
+        if (!isReleased) {
+            player.play()
+        }
     }
 
     return {
@@ -68,7 +74,9 @@ function createTonePlayer(): TonePlayer {
         playCue: (cue) => playTone(cue, 1),
         release: () => {
             isReleased = true
-            for (const player of players.values()) player.release()
+            for (const player of players.values()) {
+                player.release()
+            }
             players.clear()
         },
     }
