@@ -245,7 +245,7 @@ describe('an invalid file', () => {
                 'backupTooLarge',
             ].map((code) => ({ code, data: NO_DATA })),
         ]
-        const property = fc.property(
+        const property = fc.asyncProperty(
             fc.nat(backupBytes.length - 1),
             fc.nat(255),
             async (offset, value) => {
