@@ -18,6 +18,7 @@ export function ProgressDialog({ task }: Props): ReactNode {
 
     return (
         <AppDialog
+            isBackdropInert
             title={title}
             description={t('backup.progress.hint')}
             onDismiss={() => {
