@@ -45,3 +45,25 @@ test('keeps the preview visible while the last wall is typed on a small screen',
         page.getByRole('img', { name: 'Outline of the room' }),
     ).toBeInViewport({ ratio: 1 })
 })
+
+test('scrolls an invalid field out from under the preview on Save', async ({
+    page,
+    t,
+    launchApp,
+    pressButton,
+}) => {
+    await page.setViewportSize({ width: 360, height: 640 })
+    await launchApp({ url: '/room/new', controls: { subscription: 'active' } })
+    await typeRoom(page, t, 'Den', ['', '300', '400', '300'])
+    await page.getByLabel('Ceiling height (optional)').fill('250')
+
+    await pressButton('Save')
+
+    const isUncovered = await page
+        .getByLabel('North wall', { exact: true })
+        .evaluate((field) => {
+            const { x, y } = field.getBoundingClientRect()
+            return document.elementFromPoint(x + 8, y + 8) === field
+        })
+    expect(isUncovered).toBe(true)
+})

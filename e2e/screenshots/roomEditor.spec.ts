@@ -14,7 +14,7 @@ test('new room', async ({
     captureScreen,
 }) => {
     await launchApp({ url: '/rooms', controls: PREMIUM_CONTROLS })
-    await pressButton(t('editor.newTitle'))
+    await pressButton(t('rooms.newRoom'))
     await expect(
         page.getByText(t('editor.status.incomplete.title')),
     ).toBeVisible()
@@ -28,6 +28,7 @@ test('new room', async ({
     await pressButton(t('common.save'))
     await captureScreen('editor-save-failed')
 
+    await pressButton(t('common.discard.cancel'))
     await pressButton(t('common.close'))
     await captureScreen('editor-discard')
 })

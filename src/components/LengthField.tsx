@@ -20,6 +20,8 @@ export function LengthField(props: Readonly<TextFieldProps>): ReactNode {
             keyboardType={
                 units === 'cm' ? 'decimal-pad' : 'numbers-and-punctuation'
             }
+            // On iOS, this adds a button above the decimal pad, which has no return key.
+            returnKeyType="done"
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}

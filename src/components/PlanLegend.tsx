@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import Svg, { G, Path } from 'react-native-svg'
+import Svg, { Path } from 'react-native-svg'
 import type { CanvasSize } from '../domain/geometry/canvasLayout'
-import {
-    NORTH_ARROW_PATH,
-    type PlanLayout,
-} from '../domain/geometry/planLayout'
+import type { PlanLayout } from '../domain/geometry/planLayout'
 import { useAppTheme } from '../theme/theme'
 import { CanvasText } from './CanvasText'
+import { NorthArrow } from './NorthArrow'
 
 const HEIGHT = 48
 
@@ -22,7 +19,6 @@ export function PlanLegend({
     layout: { scaleBar, northArrow },
     planSize: { width, height },
 }: Props): ReactNode {
-    const { t } = useTranslation()
     const { colors } = useAppTheme()
     return (
         <View aria-hidden style={styles.legend}>
@@ -40,10 +36,7 @@ export function PlanLegend({
                 <CanvasText x={scaleBar.x} y={scaleBar.y} textAnchor="start">
                     {scaleBar.text}
                 </CanvasText>
-                <G transform={`translate(${northArrow.x} ${northArrow.y})`}>
-                    <CanvasText isBold>{t('map.northLetter')}</CanvasText>
-                    <Path d={NORTH_ARROW_PATH} fill={colors.primary} />
-                </G>
+                <NorthArrow {...northArrow} />
             </Svg>
         </View>
     )

@@ -5,11 +5,10 @@ import { ActionButton } from '../../components/ActionButton'
 import { InlineMessage } from '../../components/InlineMessage'
 import { LengthField } from '../../components/LengthField'
 import { SecondaryText } from '../../components/SecondaryText'
-import { useFormatters } from '../../hooks/useFormatters'
 import { OutlineToolbar } from './OutlineToolbar'
 import type { FormFields } from './useFormFields'
 import type { DraftEditor } from './useRoomDraft'
-import { WallRow } from './WallRow'
+import { WallList } from './WallList'
 
 interface Props {
     readonly editor: DraftEditor
@@ -19,13 +18,7 @@ interface Props {
 /** The typed dimensions of the room: its walls and its ceiling height. */
 export function DimensionFields({ editor, fields }: Props): ReactNode {
     const { t } = useTranslation()
-    const { formatWallName } = useFormatters()
-    const { draft, evaluation, updateDraft, insertWall } = editor
-    const rows = draft.outline.walls
-    const activeIndex = rows.findIndex(({ id }) =>
-        fields.activeFieldId?.endsWith(`:${id}`),
-    )
-    const canInsert = activeIndex >= 0 && activeIndex < rows.length - 1
+    const { draft, dispatchDraft } = editor
 
     return (
         <View style={styles.container}>
@@ -41,54 +34,27 @@ export function DimensionFields({ editor, fields }: Props): ReactNode {
                         icon="check"
                         label={t('editor.markMeasured')}
                         onPress={() => {
-                            updateDraft({ isApproximate: false })
+                            dispatchDraft({ type: 'markMeasured' })
                         }}
                     />
                 </View>
             )}
             <OutlineToolbar editor={editor} />
-            {rows.map(({ id }, index) => (
-                <WallRow
-                    key={id}
-                    index={index}
-                    editor={editor}
-                    fields={fields}
-                />
-            ))}
-            <ActionButton
-                variant="tonal"
-                icon="plus"
-                label={t('editor.addWall')}
-                style={styles.addButton}
-                onPress={() => {
-                    insertWall(rows.length)
-                }}
-            />
-            {canInsert && (
-                <ActionButton
-                    variant="text"
-                    icon="table-row-plus-after"
-                    label={t('editor.insertWall', {
-                        wallName: formatWallName(
-                            evaluation.walls[activeIndex].label,
-                        ),
-                    })}
-                    onPress={() => {
-                        insertWall(activeIndex + 1)
-                    }}
-                />
-            )}
+            <WallList editor={editor} fields={fields} />
             <SecondaryText variant="bodySmall" style={styles.hint}>
                 {t('editor.angleHint')}
             </SecondaryText>
             <LengthField
-                {...fields.getFieldProps('ceilingHeight')}
+                {...fields.getFocusProps('ceilingHeight')}
+                error={fields.getErrorMessage('ceilingHeight')}
                 label={t('editor.ceilingHeight')}
-                returnKeyType="done"
                 value={draft.ceilingHeight.text}
                 onChangeText={(text) => {
-                    updateDraft({
-                        ceilingHeight: { ...draft.ceilingHeight, text },
+                    dispatchDraft({
+                        type: 'setFields',
+                        fields: {
+                            ceilingHeight: { ...draft.ceilingHeight, text },
+                        },
                     })
                 }}
             />

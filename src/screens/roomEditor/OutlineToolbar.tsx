@@ -44,7 +44,9 @@ export function OutlineToolbar({ editor }: Props): ReactNode {
                 })}
                 accessibilityHint={t('editor.firstWallHint')}
                 style={styles.button}
-                onPress={editor.rotateOutline}
+                onPress={() => {
+                    editor.dispatchDraft({ type: 'rotateOutline' })
+                }}
             />
         </View>
     )

@@ -1,8 +1,9 @@
-import { describe, expect, it } from '@jest/globals'
+import { describe, expect, it, jest } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { buildRoom } from '../../../dev/demo/buildRoom'
 import type { LaunchOptions } from '../../../dev/launchOptions'
+import * as lengthFieldModule from '../../components/LengthField'
 import { getRoom, listRooms } from '../../operations/rooms'
 import { advanceTime, renderApp } from '../../test/renderApp'
 import { fillFields, fillRectangle } from '../../test/roomEditor'
@@ -32,6 +33,13 @@ async function openEditor(url: string, options?: LaunchOptions) {
 async function enterNewRoom(url = '/room/new') {
     const app = await openEditor(url)
     await fillRectangle('Attic')
+    return app
+}
+
+async function failSaving() {
+    const app = await enterNewRoom()
+    await app.setControls({ databaseWrite: 'fails' })
+    await app.pressButton('Save')
     return app
 }
 
@@ -85,6 +93,18 @@ describe('typed walls', () => {
         await app.pressButton('Insert a wall after North wall')
 
         expect(screen.getByLabelText('East wall')).toHaveDisplayValue('')
+    })
+
+    it('does not render another wall on a keystroke', async () => {
+        const renderSpy = jest.spyOn(lengthFieldModule, 'LengthField')
+        await enterNewRoom()
+        renderSpy.mockClear()
+
+        await fillFields({ 'North wall': '301' })
+
+        const labels = renderSpy.mock.calls.map(([{ label }]) => label)
+        expect(labels).toContain('North wall')
+        expect(labels).not.toContain('East wall')
     })
 
     it('shows no error while a length is being typed', async () => {
@@ -149,14 +169,27 @@ describe('saving', () => {
         expect(await listRooms(app.getStorage())).toHaveLength(1)
     })
 
-    it('shows an error above the retained input when the write fails', async () => {
-        const app = await enterNewRoom()
-        await app.setControls({ databaseWrite: 'fails' })
+    it('shows an error when the write fails', async () => {
+        await failSaving()
 
-        await app.pressButton('Save')
+        expect(screen.getByText('Could not save the room')).toBeOnTheScreen()
+    })
 
-        expect(screen.getByText(/^Could not save the room/)).toBeOnTheScreen()
+    it('retains the input when the write fails', async () => {
+        const app = await failSaving()
+
+        await app.pressButton('Keep editing')
+
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Attic')
+    })
+
+    it('stores the room on Retry', async () => {
+        const app = await failSaving()
+        await app.setControls({ databaseWrite: 'ok' })
+
+        await app.pressButton('Retry')
+
+        expect(await listRooms(app.getStorage())).toHaveLength(1)
     })
 
     it('opens the Paywall when the subscription lapsed during editing', async () => {
@@ -205,6 +238,20 @@ describe('points that no longer fit', () => {
         const detail = await getRoom(app.getStorage(), 'study')
         expect(detail?.points.map((point) => point.xCm)).toEqual(expected)
     })
+})
+
+describe('links', () => {
+    it.each(['/room/new', '/room/study/edit'])(
+        'opens the Paywall instead of %s for a lapsed user',
+        async (url) => {
+            const app = await openEditor(url, {
+                rooms: [STUDY],
+                controls: { subscription: 'lapsed' },
+            })
+
+            expect(app.getPathname()).toBe('/paywall')
+        },
+    )
 })
 
 describe('leaving', () => {

@@ -1,12 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import { ActionButton } from '../../components/ActionButton'
+import { AppDialog } from '../../components/AppDialog'
 import {
     DiscardChangesGuard,
     type DiscardChangesGuardHandle,
 } from '../../components/DiscardChangesGuard'
-import { InlineMessage } from '../../components/InlineMessage'
 import { Screen } from '../../components/Screen'
 import { usePremiumGate } from '../../context/PremiumProvider'
 import { useSnackbar } from '../../context/SnackbarProvider'
@@ -32,16 +33,23 @@ export function RoomEditor({ original, onSaved }: Props): ReactNode {
     const { isPremium } = usePremiumGate()
     const showSnackbar = useSnackbar()
     const guardRef = useRef<DiscardChangesGuardHandle>(null)
+    const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
     const [method, setMethod] = useState<InputMethod>('type')
     const [isWalkInProgress, setIsWalkInProgress] = useState(false)
     const editor = useRoomDraft(original)
     const { draft, initialDraft, evaluation } = editor
-    const fields = useFormFields(evaluation.fieldErrors)
-    const { isSaving, errorMessage, conflicts, saveDraft, resolveConflicts } =
-        useSaveRoom(() => {
-            guardRef.current?.allowRemoval()
-            onSaved(draft.id)
-        })
+    const fields = useFormFields(evaluation.fieldErrors, scrollViewRef)
+    const {
+        isSaving,
+        errorMessage,
+        conflicts,
+        saveDraft,
+        resolveConflicts,
+        dismissError,
+    } = useSaveRoom(() => {
+        guardRef.current?.allowRemoval()
+        onSaved(draft.id)
+    })
 
     function submitForm(): void {
         if (evaluation.fieldErrors.size > 0) {
@@ -71,7 +79,7 @@ export function RoomEditor({ original, onSaved }: Props): ReactNode {
 
     return (
         <Screen
-            title={t(original ? 'editor.editTitle' : 'editor.newTitle')}
+            title={t(original ? 'editor.editTitle' : 'rooms.newRoom')}
             navigation="close"
             actions={
                 method === 'type' && (
@@ -85,22 +93,16 @@ export function RoomEditor({ original, onSaved }: Props): ReactNode {
                 )
             }
         >
-            {errorMessage !== null && (
-                <View style={styles.section}>
-                    <InlineMessage
-                        text={t('editor.saveFailed', { reason: errorMessage })}
-                    />
-                </View>
-            )}
             {method === 'type' ? (
                 <RoomForm
                     editor={editor}
                     fields={fields}
                     methodTabs={methodTabs}
+                    scrollViewRef={scrollViewRef}
                 />
             ) : (
                 <>
-                    <View style={styles.section}>{methodTabs}</View>
+                    <View style={styles.methodTabs}>{methodTabs}</View>
                     <WalkPanel
                         onProgressChange={setIsWalkInProgress}
                         onComplete={(corners) => {
@@ -109,6 +111,15 @@ export function RoomEditor({ original, onSaved }: Props): ReactNode {
                         }}
                     />
                 </>
+            )}
+            {errorMessage !== null && (
+                <AppDialog
+                    title={t('editor.saveFailed')}
+                    description={errorMessage}
+                    confirm={{ label: t('common.retry'), onPress: submitForm }}
+                    dismissLabel={t('common.discard.cancel')}
+                    onDismiss={dismissError}
+                />
             )}
             {conflicts.length > 0 && (
                 <PointConflictDialog
@@ -128,5 +139,5 @@ export function RoomEditor({ original, onSaved }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     saveButton: { minWidth: 80, marginRight: 12 },
-    section: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
+    methodTabs: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
 })

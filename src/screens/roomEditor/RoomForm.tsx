@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import {
+    KeyboardAwareScrollView,
+    type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller'
 import { Panel } from '../../components/Panel'
 import { TextField } from '../../components/TextField'
 import { useAppTheme } from '../../theme/theme'
@@ -23,43 +26,52 @@ interface Props {
     readonly fields: FormFields
     /** The tabs that select typing or walking. */
     readonly methodTabs: ReactNode
+    readonly scrollViewRef: Ref<KeyboardAwareScrollViewRef>
 }
 
 /** The typed form. Its preview sticks to the top while the walls scroll beneath it. */
-export function RoomForm({ editor, fields, methodTabs }: Props): ReactNode {
+export function RoomForm({
+    editor,
+    fields,
+    methodTabs,
+    scrollViewRef,
+}: Props): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const { height, fontScale } = useWindowDimensions()
-    const { draft, evaluation, updateDraft } = editor
+    const { draft, evaluation, dispatchDraft } = editor
     const isPreviewSticky = height / fontScale >= MIN_STICKY_WINDOW_HEIGHT
 
     return (
         <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={FIELD_CLEARANCE * fontScale}
             keyboardShouldPersistTaps="handled"
             stickyHeaderIndices={isPreviewSticky ? [PREVIEW_CHILD_INDEX] : []}
         >
             <View style={styles.details}>
                 <TextField
-                    {...fields.getFieldProps('name')}
+                    {...fields.getFocusProps('name')}
+                    error={fields.getErrorMessage('name')}
                     label={t('editor.name')}
                     returnKeyType="next"
                     submitBehavior="submit"
                     value={draft.name}
                     onChangeText={(name) => {
-                        updateDraft({ name })
+                        dispatchDraft({ type: 'setFields', fields: { name } })
                     }}
                     onSubmitEditing={() => {
                         fields.focusField(`length:${draft.outline.walls[0].id}`)
                     }}
                 />
                 <TextField
-                    {...fields.getFieldProps('notes')}
+                    {...fields.getFocusProps('notes')}
+                    error={fields.getErrorMessage('notes')}
                     label={t('editor.notes')}
                     multiline
                     value={draft.notes}
                     onChangeText={(notes) => {
-                        updateDraft({ notes })
+                        dispatchDraft({ type: 'setFields', fields: { notes } })
                     }}
                     style={styles.notes}
                 />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 import { CanvasText } from '../../components/CanvasText'
+import { NorthArrow } from '../../components/NorthArrow'
 import {
     createPolygonPath,
     createPolylinePath,
@@ -10,7 +11,6 @@ import {
     projectPosition,
 } from '../../domain/geometry/canvasLayout'
 import { computeBoundingBox } from '../../domain/geometry/plan'
-import { NORTH_ARROW_PATH } from '../../domain/geometry/planLayout'
 import type { PlanPosition } from '../../domain/room'
 import { useLayoutSize } from '../../hooks/useLayoutSize'
 import { useAppTheme } from '../../theme/theme'
@@ -68,10 +68,7 @@ export function WalkOutline({
                     height={height}
                     style={StyleSheet.absoluteFill}
                 >
-                    <G transform={`translate(${width - 12} 10)`}>
-                        <CanvasText isBold>{t('map.northLetter')}</CanvasText>
-                        <Path d={NORTH_ARROW_PATH} fill={colors.primary} />
-                    </G>
+                    <NorthArrow x={width - 12} y={10} />
                     <Path
                         d={createPolygonPath(projection, positions)}
                         fill={colors.primaryContainer}

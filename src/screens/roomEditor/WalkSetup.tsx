@@ -98,7 +98,6 @@ export function WalkSetup({ isStarting, onStart }: Props): ReactNode {
                         label={t('walking.stepLength')}
                         value={stepLengthText}
                         error={errorMessage}
-                        returnKeyType="done"
                         onChangeText={(text) => {
                             setStepLengthText(text)
                             setErrorMessage(undefined)

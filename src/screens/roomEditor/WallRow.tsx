@@ -1,100 +1,129 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, type TextInputProps } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { IconAction } from '../../components/IconAction'
 import { LengthField } from '../../components/LengthField'
-import { TextField } from '../../components/TextField'
-import { computeInteriorAngleDeg } from '../../domain/geometry/outline'
-import { useFormatters } from '../../hooks/useFormatters'
+import { TextField, type TextFieldProps } from '../../components/TextField'
 import { useAppTheme } from '../../theme/theme'
-import { formatAngleValue } from './roomDraft'
+import type { WallDraft } from './roomDraft'
 import type { FormFields } from './useFormFields'
 import type { DraftEditor } from './useRoomDraft'
 
-interface Props {
-    readonly index: number
-    readonly editor: DraftEditor
-    readonly fields: FormFields
+/** The widths that `183 1/16 in`, and `92.5°` with the button, need. With large text, the row wraps. */
+const MIN_LENGTH_WIDTH = 150
+const MIN_CORNER_WIDTH = 130
+
+/** A keystroke in another field must change none of these, or it renders every row again. */
+interface Props
+    extends
+        Pick<DraftEditor, 'dispatchDraft' | 'deleteWall'>,
+        Pick<FormFields, 'getFocusProps' | 'focusField'> {
+    readonly wall: WallDraft
+    readonly wallName: string
+    readonly nextWallId?: string
+    /** Replaces the typed angle of the last wall. */
+    readonly derivedAngleText?: string
+    readonly lengthError?: string
+    readonly angleError?: string
+    readonly autoFocus: boolean
+    readonly canDelete: boolean
 }
 
-/** A wall's length and the angle of the corner after it. The last wall's angle is derived. */
-export function WallRow({ index, editor, fields }: Props): ReactNode {
+/** A wall's length and the angle of the corner after it. */
+export function WallRow({
+    wall,
+    wallName,
+    nextWallId,
+    derivedAngleText,
+    lengthError,
+    angleError,
+    autoFocus,
+    canDelete,
+    dispatchDraft,
+    deleteWall,
+    getFocusProps,
+    focusField,
+}: Readonly<Props>): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
-    const formatters = useFormatters()
-    const rows = editor.draft.outline.walls
-    const { walls } = editor.evaluation
-    const { id, length, angle } = rows[index]
-    const nextRow = rows.at(index + 1)
-    const wallName = formatters.formatWallName(walls[index].label)
-    const derivedAngleDeg = computeInteriorAngleDeg(
-        walls[index],
-        walls[(index + 1) % walls.length],
-    )
-    const derivedAngleProps = {
-        value: formatAngleValue(derivedAngleDeg, formatters),
-        editable: false,
-        textColor: colors.onSurfaceVariant,
-        outlineColor: colors.outlineVariant,
+    const { fontScale } = useWindowDimensions()
+
+    function getFieldProps(field: 'length' | 'angle'): Partial<TextFieldProps> {
+        return {
+            ...getFocusProps(`${field}:${wall.id}`),
+            value: wall[field].text,
+            returnKeyType: nextWallId ? 'next' : 'done',
+            submitBehavior: nextWallId ? 'submit' : 'blurAndSubmit',
+            onChangeText: (text) => {
+                dispatchDraft({
+                    type: 'setWallText',
+                    wallId: wall.id,
+                    field,
+                    text,
+                })
+            },
+            onSubmitEditing: () => {
+                if (nextWallId) {
+                    focusField(`length:${nextWallId}`)
+                }
+            },
+        }
     }
-    const submitProps: Pick<
-        TextInputProps,
-        'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
-    > = nextRow
-        ? {
-              returnKeyType: 'next',
-              submitBehavior: 'submit',
-              onSubmitEditing: () => {
-                  fields.focusField(`length:${nextRow.id}`)
-              },
-          }
-        : { returnKeyType: 'done' }
 
     return (
         <View style={styles.row}>
             <LengthField
-                {...fields.getFieldProps(`length:${id}`)}
-                {...submitProps}
+                {...getFieldProps('length')}
+                autoFocus={autoFocus}
                 label={wallName}
-                value={length.text}
-                onChangeText={(text) => {
-                    editor.setWallText(id, 'length', text)
-                }}
-                style={styles.length}
+                error={lengthError}
+                style={[
+                    styles.length,
+                    { flexBasis: MIN_LENGTH_WIDTH * fontScale },
+                ]}
             />
-            <TextField
-                {...fields.getFieldProps(`angle:${id}`)}
-                {...submitProps}
-                label={t('editor.corner')}
-                aria-label={t('editor.cornerAfter', { wallName })}
-                suffix="°"
-                keyboardType="decimal-pad"
-                selectTextOnFocus
-                value={angle.text}
-                onChangeText={(text) => {
-                    editor.setWallText(id, 'angle', text)
-                }}
-                style={styles.angle}
-                {...(!nextRow && derivedAngleProps)}
-            />
-            <View style={styles.action}>
-                <IconAction
-                    icon="trash-can-outline"
-                    iconColor={colors.onSurfaceVariant}
-                    label={t('editor.deleteWall', { wallName })}
-                    disabled={rows.length === 1}
-                    onPress={() => {
-                        editor.deleteWall(index)
-                    }}
+            <View
+                style={[
+                    styles.corner,
+                    { flexBasis: MIN_CORNER_WIDTH * fontScale },
+                ]}
+            >
+                <TextField
+                    {...getFieldProps('angle')}
+                    label={t('editor.corner')}
+                    aria-label={t('editor.cornerAfter', { wallName })}
+                    error={angleError}
+                    suffix="°"
+                    keyboardType="decimal-pad"
+                    selectTextOnFocus
+                    style={styles.angle}
+                    {...(derivedAngleText !== undefined && {
+                        value: derivedAngleText,
+                        editable: false,
+                        textColor: colors.onSurfaceVariant,
+                        outlineColor: colors.outlineVariant,
+                    })}
                 />
+                <View style={styles.action}>
+                    <IconAction
+                        icon="trash-can-outline"
+                        iconColor={colors.onSurfaceVariant}
+                        label={t('editor.deleteWall', { wallName })}
+                        disabled={!canDelete}
+                        onPress={() => {
+                            deleteWall(wall)
+                        }}
+                    />
+                </View>
             </View>
         </View>
     )
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'flex-start' },
-    length: { flex: 8, marginRight: 12 },
-    angle: { flex: 5 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
+    length: { flexGrow: 3 },
+    corner: { flexGrow: 1, flexDirection: 'row' },
+    angle: { flex: 1 },
     action: { marginTop: 10, marginRight: -12 },
 })

@@ -59,7 +59,7 @@ function readLength(input: NumericInput, units: Units): FieldResult {
     return { value: getPrefilledValue(input) ?? lengthCm }
 }
 
-function readAngle(input: NumericInput): FieldResult {
+export function readAngle(input: NumericInput): FieldResult {
     const { angleDeg, error } = parseAngle(input.text)
     if (error) return { value: null, error: `editor.angleErrors.${error}` }
     return { value: getPrefilledValue(input) ?? angleDeg }

@@ -66,7 +66,7 @@ export function createPresetWalls(
 export function createOutlineDraft(
     corners: readonly (PlanPosition & { id: string })[],
     formatters: Formatters,
-    options?: { isApproximate: boolean },
+    options: { isApproximate: boolean },
 ): OutlineDraft {
     const { firstWallBearingDeg, walls } = measureOutline(corners)
     return {
@@ -119,7 +119,9 @@ export function createRoomDraft(
                       formatters.formatLengthValue(ceilingHeightCm),
                   ),
         isApproximate,
-        outline: createOutlineDraft(original.corners, formatters),
+        outline: createOutlineDraft(original.corners, formatters, {
+            isApproximate,
+        }),
     }
 }
 

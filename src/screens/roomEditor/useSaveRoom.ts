@@ -19,13 +19,14 @@ interface RoomSaver {
     /** Saves a valid draft, unless some of the room's points no longer fit. */
     saveDraft: (state: EditorState) => void
     resolveConflicts: (resolution: ConflictResolution) => void
+    dismissError: () => void
 }
 
 /** Writes the edited room behind the premium gate, and calls `onSaved` at most once. */
 export function useSaveRoom(onSaved: () => void): RoomSaver {
     const { runPremiumAction } = usePremiumGate()
     const { isRunning, runExclusively } = useExclusiveAction()
-    const [saveRoom, { error }] = useSaveRoomMutation()
+    const [saveRoom, { error, reset: dismissError }] = useSaveRoomMutation()
     const getErrorMessage = useStorageErrorMessage()
     const [pendingPlan, setPendingPlan] = useState<SavePlan | null>(null)
     // The screen still receives taps during its exit transition.
@@ -51,6 +52,7 @@ export function useSaveRoom(onSaved: () => void): RoomSaver {
             finishSaving()
             return
         }
+        dismissError()
         const plan = createSavePlan(state)
         if (plan.conflicts.length > 0) {
             setPendingPlan(plan)
@@ -76,5 +78,6 @@ export function useSaveRoom(onSaved: () => void): RoomSaver {
         conflicts: pendingPlan?.conflicts ?? [],
         saveDraft,
         resolveConflicts,
+        dismissError,
     }
 }

@@ -1,7 +1,6 @@
 import type { editor as english } from '../en/editor'
 
 export const editor: typeof english = {
-    newTitle: 'Neuer Raum',
     editTitle: 'Raum ändern',
     name: 'Name',
     notes: 'Notizen (optional)',
@@ -32,7 +31,7 @@ export const editor: typeof english = {
         'Längen aus Schritten sind ungefähr. Miss sie mit dem Maßband nach.',
     markMeasured: 'Ich habe jede Wand gemessen',
     saveBlocked: 'Nicht gespeichert. Korrigiere zuerst die Wände.',
-    saveFailed: 'Der Raum wurde nicht gespeichert. {{reason}}',
+    saveFailed: 'Raum nicht gespeichert',
     stopWalk: {
         title: 'Ablaufen beenden?',
         description: 'Die Ecken, die du markiert hast, gehen verloren.',

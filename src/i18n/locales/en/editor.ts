@@ -1,5 +1,4 @@
 export const editor = {
-    newTitle: 'New room',
     editTitle: 'Edit room',
     name: 'Name',
     notes: 'Notes (optional)',
@@ -30,7 +29,7 @@ export const editor = {
         'Lengths from steps are approximate. Check them with a tape measure.',
     markMeasured: 'I have measured every wall',
     saveBlocked: 'Not saved. Correct the walls first.',
-    saveFailed: 'Could not save the room. {{reason}}',
+    saveFailed: 'Could not save the room',
     stopWalk: {
         title: 'Stop walking?',
         description: 'The corners that you have marked will be lost.',
