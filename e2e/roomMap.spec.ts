@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
 import { createDemoRooms } from '../dev/demo/demoRooms'
 import { clickCanvasElement, getSettledBox } from './support/roomPlan'
 import { test } from './support/test'
@@ -43,6 +43,14 @@ async function dragMouse(
     await page.mouse.down()
     await page.mouse.move(start.x + changeX, start.y + changeY, { steps: 20 })
     await page.mouse.up()
+}
+
+async function measureDistanceToSheet(locator: Locator) {
+    const sheet = await getSettledBox(locator.page(), 'sheet-handle')
+    const bottom = await locator.evaluate(
+        (element) => element.getBoundingClientRect().bottom,
+    )
+    return sheet.y - bottom
 }
 
 test('a pinch enlarges the room but not its markers', async ({
@@ -112,4 +120,41 @@ test('a tapped and then measured point appears on the map', async ({
             name: 'Point 7, West wall, 325 cm from the left corner',
         }),
     ).toBeVisible()
+})
+
+test.describe('on a small screen', () => {
+    test.use({ viewport: { width: 360, height: 640 } })
+
+    test('a selected row scrolls above the sheet', async ({
+        page,
+        launchApp,
+    }) => {
+        await launchApp({ ...OPTIONS, url: '/room/living-room' })
+        await page.getByRole('radio', { name: 'Points' }).click()
+        const row = page.getByRole('button', { name: /^Point 5/ })
+
+        await row.click()
+
+        await expect
+            .poll(() => measureDistanceToSheet(row))
+            .toBeGreaterThanOrEqual(0)
+    })
+
+    test('a selected marker of a wall scrolls above the sheet', async ({
+        page,
+        launchApp,
+    }) => {
+        await launchApp({
+            ...OPTIONS,
+            url: '/room/study?pointId=study-point-6',
+        })
+
+        await page.getByRole('radio', { name: 'Walls' }).click()
+
+        await expect
+            .poll(() =>
+                measureDistanceToSheet(page.getByTestId('marker-6').first()),
+            )
+            .toBeGreaterThanOrEqual(0)
+    })
 })

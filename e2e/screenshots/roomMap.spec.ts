@@ -103,7 +103,7 @@ test('no points', async ({
     await expect(page.getByText(t('map.notFound.title'))).toBeVisible()
     await captureScreen('map-not-found')
 
-    await pressButton(t('map.notFound.action'))
+    await pressButton(t('rooms.showAll'))
     await page.getByText('Attic bedroom').click()
     await expect(page.getByTestId('room-outline')).toBeVisible()
     await captureScreen('map-no-points')

@@ -59,7 +59,7 @@ test('room list', async ({
     await pressButton(t('rooms.search.label'))
     await page.getByPlaceholder(t('rooms.search.label')).fill('Garage')
     await captureScreen('rooms-no-search-result')
-    await pressButton(t('rooms.search.reset'))
+    await pressButton(t('rooms.showAll'))
 
     await setControls({ subscription: 'lapsed' })
     await captureScreen('rooms-lapsed')

@@ -31,7 +31,7 @@ export function RoomLoader({ roomId, children }: Props): ReactNode {
                     description={t('map.notFound.description')}
                 >
                     <ActionButton
-                        label={t('map.notFound.action')}
+                        label={t('rooms.showAll')}
                         onPress={() => {
                             router.dismissTo('/rooms')
                         }}

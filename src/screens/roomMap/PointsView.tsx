@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
 import { StatusMessage } from '../../components/StatusMessage'
+import type { ScanPoint } from '../../domain/room'
 import { DisclaimerFooter } from './DisclaimerFooter'
 import type { MapViewProps } from './mapViewProps'
 import { PointRow } from './PointRow'
@@ -13,6 +14,20 @@ export function PointsView({
     sheetHeight,
 }: MapViewProps): ReactNode {
     const { t } = useTranslation()
+    const listRef = useRef<FlatList<ScanPoint>>(null)
+    const selectedIndex = points.findIndex(({ id }) => id === selectedPoint?.id)
+
+    // Scrolls the selected row above the sheet.
+    useEffect(() => {
+        if (selectedIndex >= 0 && sheetHeight > 0) {
+            listRef.current?.scrollToIndex({
+                index: selectedIndex,
+                viewPosition: 1,
+                viewOffset: -sheetHeight,
+            })
+        }
+    }, [selectedIndex, sheetHeight])
+
     if (points.length === 0) {
         return (
             <StatusMessage
@@ -27,6 +42,7 @@ export function PointsView({
     return (
         <>
             <FlatList
+                ref={listRef}
                 data={points}
                 renderItem={({ item }) => (
                     <PointRow
@@ -36,6 +52,11 @@ export function PointsView({
                         onSelect={selectPoint}
                     />
                 )}
+                onScrollToIndexFailed={({ index, averageItemLength }) => {
+                    listRef.current?.scrollToOffset({
+                        offset: index * averageItemLength,
+                    })
+                }}
                 style={styles.list}
                 contentContainerStyle={{ paddingBottom: sheetHeight }}
             />

@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { buildRoom } from '../../../dev/demo/buildRoom'
 import { createDemoRooms } from '../../../dev/demo/demoRooms'
 import * as pointMarkerModule from '../../components/PointMarker'
@@ -53,15 +53,15 @@ describe('Plan', () => {
     })
 
     it('renders one marker when a point is selected', async () => {
-        const renderMarker = jest.spyOn(pointMarkerModule, 'PointMarker')
+        const renderSpy = jest.spyOn(pointMarkerModule, 'PointMarker')
         await renderMap('study')
         await layOutPlan()
-        renderMarker.mockClear()
+        renderSpy.mockClear()
 
         await tapPlan(91, 0)
         await advanceTime(500)
 
-        expect(renderMarker).toHaveBeenCalledTimes(1)
+        expect(renderSpy).toHaveBeenCalledTimes(1)
     })
 
     it('selects the next overlapping point on a repeated tap', async () => {
@@ -122,6 +122,14 @@ describe('Walls', () => {
         await pressRadio(app, 'East wall, No points')
 
         expect(screen.getByText(/cables can be anywhere/)).toBeOnTheScreen()
+    })
+
+    it('names the wall, whose chip may be scrolled out of view', async () => {
+        const app = await renderMap('living-room?pointId=living-room-point-5')
+
+        await pressRadio(app, 'Walls')
+
+        expect(screen.getByText(/^West wall, 480\scm/)).toBeOnTheScreen()
     })
 
     it('opens on the wall of the selected point', async () => {
@@ -205,9 +213,7 @@ describe('the sheet of a point', () => {
     it('closes on the back button', async () => {
         const app = await renderMap(POINT_2_PATH)
 
-        await act(() => {
-            app.services.system.pressBackButton()
-        })
+        await app.pressBackButton()
 
         expect(screen.queryByText('Edit point')).not.toBeOnTheScreen()
     })

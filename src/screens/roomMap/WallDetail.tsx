@@ -1,12 +1,20 @@
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { FeatureRow } from '../../components/FeatureRow'
 import { Panel } from '../../components/Panel'
 import { SecondaryText } from '../../components/SecondaryText'
+import {
+    computeElevationLayout,
+    type ElevationLayout,
+} from '../../domain/geometry/elevationLayout'
+import {
+    findMarkerByPointId,
+    TOUCH_RADIUS,
+} from '../../domain/geometry/markerLayout'
 import { estimateStuds, type StudEstimate } from '../../domain/geometry/studs'
 import type { Wall } from '../../domain/geometry/walls'
-import type { ScanPoint } from '../../domain/room'
+import type { RoomDetail, ScanPoint } from '../../domain/room'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useLayoutSize } from '../../hooks/useLayoutSize'
 import { describeStudEstimate } from '../../report/studFindings'
@@ -14,6 +22,7 @@ import { ElevationLegend } from './ElevationLegend'
 import type { MapViewProps } from './mapViewProps'
 import { WallElevation } from './WallElevation'
 
+const MAX_FRAME_HEIGHT = 230
 const CARD_ICONS = {
     studs: { icon: 'view-column-outline', tone: 'primary' },
     poweredLine: { icon: 'flash', tone: 'wire' },
@@ -49,6 +58,22 @@ function useWallFindings(
     return { estimate, cards: [...findings, { kind: 'hint', ...hint }] }
 }
 
+function useElevationLayout(
+    detail: RoomDetail,
+    wall: Wall,
+    estimate: StudEstimate,
+    width: number,
+): ElevationLayout {
+    const { formatLengthValue } = useFormatters()
+    return computeElevationLayout(detail, {
+        wall,
+        estimate,
+        width,
+        maxFrameHeight: MAX_FRAME_HEIGHT,
+        formatLengthValue,
+    })
+}
+
 interface Props extends MapViewProps {
     readonly wall: Wall
     readonly wallPoints: readonly ScanPoint[]
@@ -66,6 +91,23 @@ export function WallDetail({
     const { formatLength, formatWallName } = useFormatters()
     const { width, onLayout } = useLayoutSize()
     const { estimate, cards } = useWallFindings(wall, wallPoints)
+    const layout = useElevationLayout(detail, wall, estimate, width)
+    const { height: listHeight, onLayout: onListLayout } = useLayoutSize()
+    const listRef = useRef<FlatList<WallFindings['cards'][number]>>(null)
+    const selectedY = findMarkerByPointId(
+        layout.markers,
+        selection.selectedPoint?.id,
+    )?.y
+
+    // Scrolls the selected marker above the sheet.
+    useEffect(() => {
+        if (selectedY !== undefined && listHeight > 0) {
+            const offset = selectedY + TOUCH_RADIUS + sheetHeight - listHeight
+            listRef.current?.scrollToOffset({ offset: Math.max(offset, 0) })
+        }
+    }, [selectedY, listHeight, sheetHeight])
+
+    const wallName = formatWallName(wall.label)
     const { ceilingHeightCm } = detail.room
     const length = formatLength(wall.lengthCm, detail.room)
     const size =
@@ -76,13 +118,13 @@ export function WallDetail({
     const header = (
         <>
             <SecondaryText isCentered variant="bodySmall">
-                {t('map.walls.caption', { size })}
+                {t('map.walls.caption', { wallName, size })}
             </SecondaryText>
             <View
                 accessible
                 role="img"
                 aria-label={t('map.walls.label', {
-                    wallName: formatWallName(wall.label),
+                    wallName,
                     pointCount: t('rooms.pointCount', {
                         count: wallPoints.length,
                     }),
@@ -92,9 +134,7 @@ export function WallDetail({
             >
                 {width > 0 && (
                     <WallElevation
-                        detail={detail}
-                        wall={wall}
-                        estimate={estimate}
+                        layout={layout}
                         width={width}
                         selection={selection}
                     />
@@ -106,6 +146,8 @@ export function WallDetail({
 
     return (
         <FlatList
+            ref={listRef}
+            onLayout={onListLayout}
             data={cards}
             keyExtractor={({ title }) => title}
             ListHeaderComponent={header}

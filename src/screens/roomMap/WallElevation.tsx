@@ -7,60 +7,26 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { CanvasText } from '../../components/CanvasText'
 import { MarkerLayer } from '../../components/MarkerLayer'
 import type { CanvasPosition } from '../../domain/geometry/canvasLayout'
-import {
-    computeElevationLayout,
-    type ElevationLayout,
-} from '../../domain/geometry/elevationLayout'
+import type { ElevationLayout } from '../../domain/geometry/elevationLayout'
 import {
     findTappedMarker,
     TOUCH_RADIUS,
 } from '../../domain/geometry/markerLayout'
-import type { StudEstimate } from '../../domain/geometry/studs'
-import type { Wall } from '../../domain/geometry/walls'
-import type { RoomDetail } from '../../domain/room'
-import { useFormatters } from '../../hooks/useFormatters'
 import { useAppTheme } from '../../theme/theme'
 import { useElevationStyles } from './useElevationStyles'
 import type { PointSelection } from './usePointSelection'
 
-const MAX_FRAME_HEIGHT = 230
-
 interface Props {
-    readonly detail: RoomDetail
-    readonly wall: Wall
-    readonly estimate: StudEstimate
+    readonly layout: ElevationLayout
     readonly width: number
     readonly selection: PointSelection
 }
 
-function useElevationLayout(
-    detail: RoomDetail,
-    wall: Wall,
-    estimate: StudEstimate,
-    width: number,
-): ElevationLayout {
-    const { formatLengthValue } = useFormatters()
-    return computeElevationLayout(detail, {
-        wall,
-        estimate,
-        width,
-        maxFrameHeight: MAX_FRAME_HEIGHT,
-        formatLengthValue,
-    })
-}
-
 /** A wall seen from inside, with its points, possible studs and caution bands. */
-export function WallElevation({
-    detail,
-    wall,
-    estimate,
-    width,
-    selection,
-}: Props): ReactNode {
+export function WallElevation({ layout, width, selection }: Props): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const pathStyles = useElevationStyles()
-    const layout = useElevationLayout(detail, wall, estimate, width)
     const row = layout.unknownHeightRow
 
     function handleTap(position: CanvasPosition): void {

@@ -57,11 +57,11 @@ export function RoomList({ summaries }: Props): ReactNode {
                             <InlineMessage
                                 tone="info"
                                 icon="lock-outline"
-                                text={t('rooms.lapsed.description')}
+                                text={t('rooms.readOnly')}
                             >
                                 <ActionButton
                                     variant="text"
-                                    label={t('rooms.lapsed.action')}
+                                    label={t('premium.locked.action')}
                                     onPress={() => {
                                         router.navigate('/paywall')
                                     }}

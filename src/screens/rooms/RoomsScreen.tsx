@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { FAB } from 'react-native-paper'
 import { ActionButton } from '../../components/ActionButton'
 import { IconAction } from '../../components/IconAction'
@@ -41,12 +42,18 @@ export function RoomsScreen(): ReactNode {
                 )
             }
         >
-            <RoomsContent
-                query={query ?? ''}
-                onResetQuery={() => {
-                    setQuery(null)
-                }}
-            />
+            <KeyboardAvoidingView
+                automaticOffset
+                behavior="padding"
+                style={styles.fill}
+            >
+                <RoomsContent
+                    query={query ?? ''}
+                    onResetQuery={() => {
+                        setQuery(null)
+                    }}
+                />
+            </KeyboardAvoidingView>
         </Screen>
     )
 }
@@ -118,7 +125,7 @@ function RoomsContent({ query, onResetQuery }: RoomsContentProps): ReactNode {
             >
                 <ActionButton
                     variant="tonal"
-                    label={t('rooms.search.reset')}
+                    label={t('rooms.showAll')}
                     onPress={onResetQuery}
                 />
             </StatusMessage>
@@ -138,5 +145,6 @@ function RoomsContent({ query, onResetQuery }: RoomsContentProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+    fill: { flex: 1 },
     fab: { position: 'absolute', right: 16, bottom: 16 },
 })

@@ -16,7 +16,6 @@ export const map: typeof english = {
     notFound: {
         title: 'Raum nicht gefunden',
         description: 'Vielleicht wurde er gelöscht.',
-        action: 'Alle Räume anzeigen',
     },
     northLetter: 'N',
     plan: {
@@ -36,7 +35,7 @@ export const map: typeof english = {
     },
     walls: {
         choose: 'Wand',
-        caption: '{{size}}, von innen gesehen',
+        caption: '{{wallName}}, {{size}}, von innen gesehen',
         label: '{{wallName}}, von innen gesehen. {{pointCount}}.',
         unknownHeight: 'Ohne Höhenangabe',
         emptyTitle: 'Keine Punkte an dieser Wand',

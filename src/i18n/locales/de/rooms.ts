@@ -2,6 +2,7 @@ import type { rooms as english } from '../en/rooms'
 
 export const rooms: typeof english = {
     newRoom: 'Neuer Raum',
+    showAll: 'Alle Räume anzeigen',
     summary: '{{points}} · Geändert {{date}}',
     pointCount_zero: 'Keine Punkte',
     pointCount_one: '{{count}} Punkt',
@@ -19,15 +20,10 @@ export const rooms: typeof english = {
         label: 'Räume suchen',
         close: 'Suche schließen',
         erase: 'Suchtext löschen',
-        reset: 'Alle Räume zeigen',
         emptyTitle: 'Kein Raum gefunden',
         emptyDescription: 'Kein Name und keine Notiz enthält „{{query}}“.',
     },
-    lapsed: {
-        description:
-            'Ohne Premium kannst du deine Räume weiter ansehen und löschen.',
-        action: 'Verlängern',
-    },
+    readOnly: 'Ohne Premium kannst du deine Räume weiter ansehen und löschen.',
     rename: { action: 'Umbenennen', title: 'Raum umbenennen' },
     delete: {
         title: '„{{name}}“ löschen?',

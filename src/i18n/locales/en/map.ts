@@ -14,7 +14,6 @@ export const map = {
     notFound: {
         title: 'Room not found',
         description: 'It may have been deleted.',
-        action: 'Show all rooms',
     },
     northLetter: 'N',
     plan: {
@@ -34,7 +33,7 @@ export const map = {
     },
     walls: {
         choose: 'Wall',
-        caption: '{{size}}, seen from inside',
+        caption: '{{wallName}}, {{size}}, seen from inside',
         label: '{{wallName}}, seen from inside. {{pointCount}}.',
         unknownHeight: 'Height not entered',
         emptyTitle: 'No points on this wall',

@@ -1,5 +1,6 @@
 export const rooms = {
     newRoom: 'New room',
+    showAll: 'Show all rooms',
     summary: '{{points}} · Updated {{date}}',
     pointCount_zero: 'No points',
     pointCount_one: '{{count}} point',
@@ -17,15 +18,10 @@ export const rooms = {
         label: 'Search rooms',
         close: 'Close search',
         erase: 'Erase search text',
-        reset: 'Show all rooms',
         emptyTitle: 'No room found',
         emptyDescription: 'No name or note contains “{{query}}”.',
     },
-    lapsed: {
-        description:
-            'Without Premium you can still view and delete your rooms.',
-        action: 'Renew',
-    },
+    readOnly: 'Without Premium you can still view and delete your rooms.',
     rename: { action: 'Rename', title: 'Rename room' },
     delete: {
         title: 'Delete “{{name}}”?',
