@@ -23,6 +23,9 @@ const CANDIDATE_OFFSETS = cross(
     [0, 10, -10, 20, -20, 30, -30, 40, -40],
     [16, 28],
 )
+const MAX_CANDIDATE_DISTANCE = Math.max(
+    ...CANDIDATE_OFFSETS.map((offset) => Math.hypot(...offset)),
+)
 /** A label that is longer than its wall by more than this, or twice as long, would be read as its neighbour's. */
 const MAX_OVERHANG = 36
 
@@ -66,13 +69,16 @@ export function computeDimensionLabels({
     const project = (position: PlanPosition): CanvasPosition =>
         projectPosition(projection, position)
 
-    function isUnoccupied(position: PlanPosition): boolean {
+    function isUnoccupied(
+        position: PlanPosition,
+        nearbyWalls: readonly Wall<PlanPosition>[],
+    ): boolean {
         const { x, y } = project(position)
         return (
             Math.min(x, y, size.width - x, size.height - y) >= 0 &&
             !markerIndex.find(x, y, MARKER_CLEARANCE) &&
             !labelIndex.find(x, y, LABEL_CLEARANCE) &&
-            walls.every(
+            nearbyWalls.every(
                 (wall) =>
                     computeWallDistanceCm(wall, position) * pixelsPerCm >=
                     WALL_CLEARANCE,
@@ -89,6 +95,16 @@ export function computeDimensionLabels({
         const wallLength = wall.lengthCm * pixelsPerCm
         if (width - wallLength > Math.min(MAX_OVERHANG, wallLength)) return null
 
+        const midpoint = computeWallPosition(wall, wall.lengthCm / 2)
+        const radius = MAX_CANDIDATE_DISTANCE + width / 2 + WALL_CLEARANCE
+        const nearbyWalls = walls.filter(
+            (other) =>
+                computeWallDistanceCm(other, midpoint) * pixelsPerCm < radius,
+        )
+        const glyphFractions = range(text.length + 1).map(
+            (index) => index / text.length,
+        )
+
         for (const [shift, distance] of CANDIDATE_OFFSETS) {
             const computeTextPosition = (fraction: number): PlanPosition =>
                 translatePosition(
@@ -100,11 +116,13 @@ export function computeDimensionLabels({
                     wall.outwardBearingDeg,
                     distance / pixelsPerCm,
                 )
-            const glyphPositions = range(text.length + 1).map((index) =>
-                computeTextPosition(index / text.length),
+            const hasSpace = glyphFractions.every((fraction) =>
+                isUnoccupied(computeTextPosition(fraction), nearbyWalls),
             )
-            if (glyphPositions.every(isUnoccupied)) {
-                labelIndex.addAll(glyphPositions.map(project))
+            if (hasSpace) {
+                labelIndex.addAll(
+                    glyphFractions.map(computeTextPosition).map(project),
+                )
                 return project(computeTextPosition(0.5))
             }
         }
