@@ -1,7 +1,8 @@
 import { transformFileSync } from '@babel/core'
 import { expect, it } from '@jest/globals'
-import { globSync, readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 
+const SOURCE_FILE = /(?<!\.test)\.tsx?$/
 const WORKLET_IMPORT = /from 'react-native-(reanimated|gesture-handler)'/
 const METRO_CALLER = {
     name: 'metro',
@@ -19,9 +20,10 @@ function listWorkletClosures(filePath: string) {
     return result?.code?.match(/\.__closure = [^;]*/g) ?? []
 }
 
-const filePaths = globSync('src/**/*.{ts,tsx}', {
-    exclude: ['**/*.test.*', 'src/test/**'],
-}).filter((filePath) => WORKLET_IMPORT.test(readFileSync(filePath, 'utf8')))
+const filePaths = readdirSync('src', { recursive: true, encoding: 'utf8' })
+    .map((relativePath) => `src/${relativePath}`)
+    .filter((filePath) => SOURCE_FILE.test(filePath))
+    .filter((filePath) => WORKLET_IMPORT.test(readFileSync(filePath, 'utf8')))
 
 it('finds the closures of a compiled component', () => {
     expect(listWorkletClosures('src/components/GaugeArc.tsx')).toContainEqual(

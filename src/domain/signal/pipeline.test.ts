@@ -146,7 +146,7 @@ describe('sensor faults', () => {
         ).toBe(expected)
     })
 
-    it('returns strengths from 0 to 100 for any stream', async () => {
+    it('returns strengths from 0 to 100 for any stream', () => {
         const value = fc.oneof(
             { arbitrary: fc.integer({ min: -99, max: 99 }), weight: 20 },
             { arbitrary: fc.double(), weight: 1 },
@@ -161,7 +161,7 @@ describe('sensor faults', () => {
             z: value,
         })
 
-        await fc.assert(
+        fc.assert(
             fc.property(fc.array(event, { minLength: 60 }), (events) => {
                 let timeMs = 0
                 const samples = events.map(({ intervalMs, ...field }) => {

@@ -37,8 +37,7 @@ export function MagneticCaseIllustration(): ReactNode {
                 stroke={colors.onPrimaryContainer}
             >
                 <Rect
-                    x={-35}
-                    y={-55}
+                    transform="translate(-35 -55)"
                     width={70}
                     height={110}
                     rx={15}
@@ -46,8 +45,7 @@ export function MagneticCaseIllustration(): ReactNode {
                     fillOpacity={0.2}
                 />
                 <Rect
-                    x={-26}
-                    y={-46}
+                    transform="translate(-26 -46)"
                     width={20}
                     height={20}
                     rx={6}
@@ -95,7 +93,7 @@ export function LoadIllustration(): ReactNode {
     return (
         <Illustration>
             <Rect
-                x={131}
+                transform="translate(131 0)"
                 width={34}
                 height={112}
                 fill={signal.wire}
@@ -108,8 +106,7 @@ export function LoadIllustration(): ReactNode {
                     strokeDasharray="6 8"
                 />
                 <Rect
-                    x={131}
-                    y={102}
+                    transform="translate(131 102)"
                     width={34}
                     height={34}
                     rx={8}
