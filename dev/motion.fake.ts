@@ -56,8 +56,9 @@ function createStream(readSample: (timeMs: number) => Sample): WallSimulator {
     return {
         readSamplesUntil: (endMs) => {
             const samples: Sample[] = []
-            for (; timeMs < endMs; timeMs += WALK_SAMPLE_INTERVAL_MS)
+            for (; timeMs < endMs; timeMs += WALK_SAMPLE_INTERVAL_MS) {
                 samples.push(readSample(timeMs))
+            }
             return samples
         },
     }
@@ -97,8 +98,12 @@ export function createFakeMotion(magnetometer: FakeMagnetometer): FakeMotion {
             )
             const unsubscribe = subscribeToClock((elapsedMs) => {
                 const samples = stream.readSamplesUntil(elapsedMs)
-                if (controls.accelerometer.getValue() !== 'available') return
-                for (const sample of samples) listener(sample)
+                if (controls.accelerometer.getValue() !== 'available') {
+                    return
+                }
+                for (const sample of samples) {
+                    listener(sample)
+                }
             })
             return () => {
                 unsubscribe()
@@ -113,11 +118,14 @@ export function createFakeMotion(magnetometer: FakeMagnetometer): FakeMotion {
             const walk = createWalk()
             return subscribeToClock((elapsedMs) => {
                 const state = controls.pedometer.getValue()
-                if (state === 'immediate') listener(walk.countSteps(elapsedMs))
-                if (state === 'late')
+                if (state === 'immediate') {
+                    listener(walk.countSteps(elapsedMs))
+                }
+                if (state === 'late') {
                     listener(
                         walk.countSteps(elapsedMs - LATE_PEDOMETER_DELAY_MS),
                     )
+                }
             })
         },
     }

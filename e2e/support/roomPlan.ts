@@ -6,7 +6,9 @@ export async function getSettledBox(page: Page, testId: string) {
     const element = await locator.elementHandle()
     await element.waitForElementState('stable')
     const box = await locator.boundingBox()
-    if (!box) throw new Error(`Element with testId ${testId} is not visible`)
+    if (!box) {
+        throw new Error(`Element with testId ${testId} is not visible`)
+    }
     return box
 }
 

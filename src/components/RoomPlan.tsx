@@ -113,7 +113,9 @@ export function RoomPlan({
 
     /** Returns the position of `activeLocation` on the unzoomed canvas. */
     function computeTarget(): CanvasPosition | null {
-        if (!activeLocation) return null
+        if (!activeLocation) {
+            return null
+        }
         const { x, y } = projectPosition(layout.projection, activeLocation)
         return { x: x / scale, y: y / scale }
     }

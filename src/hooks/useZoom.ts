@@ -61,7 +61,9 @@ export function useZoom(viewport: Viewport): Zoom {
             )
         },
         (isOutdated) => {
-            if (isOutdated) requestRender()
+            if (isOutdated) {
+                requestRender()
+            }
         },
     )
 

@@ -127,9 +127,13 @@ function createWallFormatters({ t }: FormatterOptions): WallFormatters {
         wallLabel: string | null,
         section: 'sides' | 'walls',
     ): string {
-        if (wallLabel === null) return t('measure.floor')
+        if (wallLabel === null) {
+            return t('measure.floor')
+        }
         const parsed = parseWallLabel(wallLabel)
-        if (!parsed) return wallLabel
+        if (!parsed) {
+            return wallLabel
+        }
         const name = t(`measure.${section}.${parsed.side}`)
         return parsed.ordinal === null ? name : `${name} ${parsed.ordinal}`
     }
@@ -150,8 +154,12 @@ function createDateFormatters({
         DATE_STYLES[language === 'de' ? 'german' : englishStyle]
 
     function formatRelativeDate(date: DateInput): string {
-        if (isToday(date)) return t('measure.today')
-        if (isYesterday(date)) return t('measure.yesterday')
+        if (isToday(date)) {
+            return t('measure.today')
+        }
+        if (isYesterday(date)) {
+            return t('measure.yesterday')
+        }
         const pattern = isThisYear(date) ? monthDayPattern : 'PP'
         return format(date, pattern, { locale })
     }

@@ -48,7 +48,9 @@ interface DimensionOptions {
 /** Returns the rotation in [-90, 90] that aligns text with `wall` without inverting it. */
 function computeTextRotationDeg(wall: Wall<PlanPosition>): number {
     const bearingDeg = normalizeDegrees(Math.round(wall.outwardBearingDeg))
-    if (bearingDeg <= 90) return bearingDeg
+    if (bearingDeg <= 90) {
+        return bearingDeg
+    }
     return bearingDeg < 270 ? bearingDeg - 180 : bearingDeg - 360
 }
 
@@ -93,7 +95,9 @@ export function computeDimensionLabels({
     ): CanvasPosition | null {
         const width = estimateTextWidth(text, LABEL_FONT_SIZE)
         const wallLength = wall.lengthCm * pixelsPerCm
-        if (width - wallLength > Math.min(MAX_OVERHANG, wallLength)) return null
+        if (width - wallLength > Math.min(MAX_OVERHANG, wallLength)) {
+            return null
+        }
 
         const midpoint = computeWallPosition(wall, wall.lengthCm / 2)
         const radius = MAX_CANDIDATE_DISTANCE + width / 2 + WALL_CLEARANCE
@@ -132,7 +136,9 @@ export function computeDimensionLabels({
     return sort(walls, (wall) => -wall.lengthCm).flatMap((wall) => {
         for (const text of formatTexts(wall)) {
             const position = reservePosition(wall, text)
-            if (!position) continue
+            if (!position) {
+                continue
+            }
             const rotationDeg = computeTextRotationDeg(wall)
             return [{ ...position, wallLabel: wall.label, text, rotationDeg }]
         }

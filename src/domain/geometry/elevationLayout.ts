@@ -142,7 +142,9 @@ function arrangeTicks(candidates: Omit<Tick, 'y'>[], floorY: number): Tick[] {
         const y = rowYValues.find(
             (rowY) => !ticks.some((other) => hasOverlap(other, rowY)),
         )
-        if (y !== undefined) ticks.push({ x, y, text })
+        if (y !== undefined) {
+            ticks.push({ x, y, text })
+        }
     }
     return ticks
 }

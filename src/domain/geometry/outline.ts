@@ -68,7 +68,9 @@ export function measureOutline<Vertex extends PlanPosition>(
     corners: readonly Vertex[],
 ): Outline<Wall<Vertex> & WallMeasurement> {
     const walls = computeWalls(corners)
-    if (!isClockwise(corners)) walls.reverse()
+    if (!isClockwise(corners)) {
+        walls.reverse()
+    }
     return {
         firstWallBearingDeg: walls[0].outwardBearingDeg,
         walls: walls.map((wall, index) => ({

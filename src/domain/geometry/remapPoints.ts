@@ -128,7 +128,9 @@ function remapLocation(
     mapping: WallMapping,
 ): RemappedLocation {
     const wallOffset = findWallOffset(mapping.oldWalls, point)
-    if (!wallOffset) return remapFloorLocation(point, mapping)
+    if (!wallOffset) {
+        return remapFloorLocation(point, mapping)
+    }
 
     const wall = findSameWall(mapping.newWalls, wallOffset.wall)
     if (!wall || hasWallTurned(wallOffset.wall, wall, mapping)) {

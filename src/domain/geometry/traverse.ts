@@ -85,7 +85,9 @@ export function closeTraverse(
         const next = correctBearings(current)
         const isImproved =
             computeClosingErrorCm(next) < computeClosingErrorCm(current)
-        if (!isImproved) break
+        if (!isImproved) {
+            break
+        }
         current = next
     }
     return current

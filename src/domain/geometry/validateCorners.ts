@@ -85,7 +85,9 @@ function createWallError(
     code: OutlineError['code'],
     walls: readonly PlanWall[],
 ): OutlineError | null {
-    if (walls.length === 0) return null
+    if (walls.length === 0) {
+        return null
+    }
     return { code, wallIndices: walls.map((wall) => wall.index) }
 }
 

@@ -16,7 +16,9 @@ export function findNearestSide(bearingDeg: number): Side {
 /** Returns one label per element of `sides`: `north` for a side that occurs once, else `east-1`, `east-2`. */
 export function createWallLabels(sides: readonly Side[]): string[] {
     return sides.map((side, index) => {
-        if (sides.indexOf(side) === sides.lastIndexOf(side)) return side
+        if (sides.indexOf(side) === sides.lastIndexOf(side)) {
+            return side
+        }
         const precedingCount = sides
             .slice(0, index)
             .filter((other) => other === side).length
@@ -30,6 +32,8 @@ export function parseWallLabel(
 ): { side: Side; ordinal: number | null } | null {
     const match = /^([a-z]+)(?:-(\d+))?$/.exec(label)
     const side = SIDES.find((candidate) => candidate === match?.[1])
-    if (!match || !side) return null
+    if (!match || !side) {
+        return null
+    }
     return { side, ordinal: match[2] ? Number(match[2]) : null }
 }

@@ -60,7 +60,9 @@ export function computeWallPosition(
     { left, right, lengthCm }: Wall<PlanPosition>,
     offsetCm: number,
 ): PlanPosition {
-    if (lengthCm === 0) return { xCm: left.xCm, yCm: left.yCm }
+    if (lengthCm === 0) {
+        return { xCm: left.xCm, yCm: left.yCm }
+    }
     return {
         xCm: left.xCm + ((right.xCm - left.xCm) / lengthCm) * offsetCm,
         yCm: left.yCm + ((right.yCm - left.yCm) / lengthCm) * offsetCm,
@@ -72,7 +74,9 @@ export function computeWallOffsetCm(
     { left, right, lengthCm }: Wall<PlanPosition>,
     position: PlanPosition,
 ): number {
-    if (lengthCm === 0) return 0
+    if (lengthCm === 0) {
+        return 0
+    }
     const dotProduct =
         (position.xCm - left.xCm) * (right.xCm - left.xCm) +
         (position.yCm - left.yCm) * (right.yCm - left.yCm)

@@ -63,7 +63,9 @@ export function revealPosition(
         transform.scale === 1
             ? { ...transform, y: 0 - coveredHeight / 2 }
             : transform
-    if (!target) return applyPan(start, { x: 0, y: 0 }, viewport)
+    if (!target) {
+        return applyPan(start, { x: 0, y: 0 }, viewport)
+    }
 
     const computeChange = (value: number, extent: number): number =>
         clampValue(value, REVEAL_MARGIN, extent - REVEAL_MARGIN) - value

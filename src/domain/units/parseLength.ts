@@ -47,7 +47,9 @@ const MAX_GROUPED_LENGTH_CM = 100_000
 
 /** Returns true if the separator in `text` could equally be a decimal or a thousands separator. */
 function hasAmbiguousSeparator(text: string, unit: UnitName): boolean {
-    if (!/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) return false
+    if (!/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
+        return false
+    }
     const isEighthsOfInch = unit === 'in' && /\.(125|375|625|875)$/.test(text)
     const groupedCm = Number(text.replace(/[.,]/, '')) * UNITS[unit].sizeCm
     return !isEighthsOfInch && groupedCm < MAX_GROUPED_LENGTH_CM
@@ -92,9 +94,13 @@ function inferSubunit(
     quantityText: string,
     previousUnit: UnitName,
 ): UnitName | undefined {
-    if (previousUnit === 'ft') return 'in'
+    if (previousUnit === 'ft') {
+        return 'in'
+    }
     // "3 m 5" could be 305 cm or 350 cm.
-    if (previousUnit === 'm' && /^\d\d\b/.test(quantityText)) return 'cm'
+    if (previousUnit === 'm' && /^\d\d\b/.test(quantityText)) {
+        return 'cm'
+    }
     return undefined
 }
 
@@ -115,15 +121,21 @@ function sumTerms(
     const unit = unitText
         ? UNIT_NAMES.find((name) => UNITS[name].pattern.test(unitText))
         : impliedUnit
-    if (!unit) return createFailure(unitText ? 'unknownUnit' : 'missingUnit')
+    if (!unit) {
+        return createFailure(unitText ? 'unknownUnit' : 'missingUnit')
+    }
     if (previousUnit && UNITS[previousUnit].subunit !== unit) {
         return createFailure('mixedUnits')
     }
 
     const term = parseTerm(quantityText, unit)
-    if (term.error) return term
+    if (term.error) {
+        return term
+    }
     const remainder = sumTerms(remainingTokens, defaultUnit, unit)
-    if (remainder.error) return remainder
+    if (remainder.error) {
+        return remainder
+    }
     // The grouped number "1'200" is not 1 ft 200 in.
     return remainder.lengthCm < UNITS[unit].sizeCm
         ? createSuccess(term.lengthCm + remainder.lengthCm)
@@ -133,8 +145,12 @@ function sumTerms(
 /** Parses a typed length such as `300`, `3,05m` or `9'-10 1/2"`. A bare number is in `defaultUnit`. */
 export function parseLength(text: string, defaultUnit: Units): LengthResult {
     const input = normalizeInput(text)
-    if (input === '') return createFailure('empty')
-    if (input.startsWith('-')) return createFailure('negative')
+    if (input === '') {
+        return createFailure('empty')
+    }
+    if (input.startsWith('-')) {
+        return createFailure('negative')
+    }
     if (defaultUnit === 'cm' && BARE_METRES_PATTERN.test(input)) {
         return createFailure('ambiguousUnit')
     }

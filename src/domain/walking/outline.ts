@@ -99,7 +99,9 @@ function appendMissingWall(
 function appendMissingSquareWall(
     walls: readonly TraverseLeg[],
 ): readonly TraverseLeg[] {
-    if (walls.length % 2 === 0) return walls
+    if (walls.length % 2 === 0) {
+        return walls
+    }
     const { bearingDeg, lengthCm } = computeClosingWall(walls)
     const lastDeg = walls[walls.length - 1].bearingDeg
     const acrossCm = translatePosition(
@@ -109,7 +111,9 @@ function appendMissingSquareWall(
     ).xCm
     const maxErrorCm =
         MAX_CLOSING_ERROR_FRACTION.squared * sum(walls, (wall) => wall.lengthCm)
-    if (walls.length > 3 && Math.abs(acrossCm) <= maxErrorCm) return walls
+    if (walls.length > 3 && Math.abs(acrossCm) <= maxErrorCm) {
+        return walls
+    }
     return [
         ...walls,
         {

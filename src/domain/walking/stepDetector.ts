@@ -20,16 +20,24 @@ export function createStepDetector(): (acceleration: Sample) => boolean {
     let isAboveThreshold = false
 
     return (acceleration) => {
-        if (!isValidSample(acceleration)) return false
+        if (!isValidSample(acceleration)) {
+            return false
+        }
         const { t, mag } = acceleration
         const verticalMs2 =
             applySecondStage(applyFirstStage(mag, t), t) -
             estimateGravity(mag, t)
-        if (verticalMs2 < RESET_THRESHOLD_MS2) isAboveThreshold = false
-        if (isAboveThreshold || verticalMs2 < STEP_THRESHOLD_MS2) return false
+        if (verticalMs2 < RESET_THRESHOLD_MS2) {
+            isAboveThreshold = false
+        }
+        if (isAboveThreshold || verticalMs2 < STEP_THRESHOLD_MS2) {
+            return false
+        }
 
         isAboveThreshold = true
-        if (Math.abs(t - lastStepMs) < MIN_STEP_INTERVAL_MS) return false
+        if (Math.abs(t - lastStepMs) < MIN_STEP_INTERVAL_MS) {
+            return false
+        }
         lastStepMs = t
         return true
     }

@@ -35,10 +35,14 @@ export function createStepTracker(): StepTracker {
 
     return {
         addField: (field) => {
-            if (isValidSample(field)) smoothedField = filterField(field)
+            if (isValidSample(field)) {
+                smoothedField = filterField(field)
+            }
         },
         addAcceleration: (acceleration) => {
-            if (!isValidSample(acceleration)) return null
+            if (!isValidSample(acceleration)) {
+                return null
+            }
             const gravity = filterGravity(acceleration)
             return detectStep(acceleration) && smoothedField
                 ? computeHeadingDeg(smoothedField, gravity)

@@ -28,7 +28,9 @@ export function EditPointScreen(): ReactNode {
 
     function renderRoom(detail: RoomDetail): ReactNode {
         const point = detail.points.find(({ id }) => id === pointId)
-        if (point) return <EditPointForm detail={detail} point={point} />
+        if (point) {
+            return <EditPointForm detail={detail} point={point} />
+        }
         return (
             <Screen>
                 <StatusMessage

@@ -58,14 +58,19 @@ export function PointEditor({
     const { location, positionSource } = evaluation
 
     function selectMessage(): string | null {
-        if (evaluation.isOutsideRoom) return t('savePoint.errors.outsideRoom')
-        if (hasSubmitted && form.surfaceId === null)
+        if (evaluation.isOutsideRoom) {
+            return t('savePoint.errors.outsideRoom')
+        }
+        if (hasSubmitted && form.surfaceId === null) {
             return t('savePoint.errors.noPosition')
+        }
         return saveError
     }
 
     function selectHint(): string {
-        if (!location) return t('savePoint.hints.empty')
+        if (!location) {
+            return t('savePoint.hints.empty')
+        }
         return t(
             positionSource === 'typed'
                 ? 'savePoint.hints.typed'

@@ -56,7 +56,9 @@ function evaluateField(
         unroundedCm === null
             ? parseLength(text, units)
             : { lengthCm: unroundedCm, error: null }
-    if (parsed.lengthCm === null) return { name, maxCm, ...parsed }
+    if (parsed.lengthCm === null) {
+        return { name, maxCm, ...parsed }
+    }
     return parsed.lengthCm > maxCm + ROUNDING_TOLERANCE_CM
         ? { name, maxCm, lengthCm: null, error: 'outOfRange' }
         : {

@@ -38,7 +38,9 @@ export function usePointSubmission(savePoint: SavePoint): PointSubmission {
         Keyboard.dismiss()
         setHasSubmitted(true)
         setSaveError(null)
-        if (!changes) return
+        if (!changes) {
+            return
+        }
         runPremiumAction(() => {
             runExclusively(() => savePoint(changes).catch(reportError))
         })

@@ -21,7 +21,9 @@ export function MethodTabs({
     const [isConfirming, setIsConfirming] = useState(false)
 
     function selectMethod(selectedMethod: InputMethod): void {
-        if (selectedMethod === method) return
+        if (selectedMethod === method) {
+            return
+        }
         if (isWalkInProgress) {
             setIsConfirming(true)
         } else {

@@ -50,12 +50,15 @@ export function OutlineDrawing({
         activeCorner && projectPosition(projection, activeCorner)
 
     function getWallStroke(wall: Wall): PathProps {
-        if (invalidWallIndices.includes(wall.index))
+        if (invalidWallIndices.includes(wall.index)) {
             return { stroke: colors.error, strokeWidth: 4 }
-        if (activeFieldId === `length:${wall.start.id}`)
+        }
+        if (activeFieldId === `length:${wall.start.id}`) {
             return { stroke: colors.primary, strokeWidth: 6 }
-        if (estimatedWallIndices.includes(wall.index))
+        }
+        if (estimatedWallIndices.includes(wall.index)) {
             return { stroke: colors.outline, strokeWidth: 2 }
+        }
         return { stroke: colors.onSurface, strokeWidth: 3 }
     }
 

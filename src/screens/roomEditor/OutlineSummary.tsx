@@ -42,12 +42,15 @@ export function OutlineSummary({
     const { status, corners, walls, estimatedWallIndices } = evaluation
 
     function getAppearance(): { icon: string; color: string } {
-        if (status === 'closed')
+        if (status === 'closed') {
             return { icon: 'check-circle', color: signalText.low }
-        if (status === 'open')
+        }
+        if (status === 'open') {
             return { icon: 'alert', color: signalText.medium }
-        if (status === 'incomplete')
+        }
+        if (status === 'incomplete') {
             return { icon: 'tape-measure', color: colors.onSurface }
+        }
         return { icon: 'alert-circle', color: colors.error }
     }
 

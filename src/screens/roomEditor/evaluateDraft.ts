@@ -55,24 +55,32 @@ function getPrefilledValue({ text, prefilled }: NumericInput): number | null {
 
 function readLength(input: NumericInput, units: Units): FieldResult {
     const { lengthCm, error } = parseLength(input.text, units)
-    if (error) return { value: null, error: `measure.lengthErrors.${error}` }
+    if (error) {
+        return { value: null, error: `measure.lengthErrors.${error}` }
+    }
     return { value: getPrefilledValue(input) ?? lengthCm }
 }
 
 export function readAngle(input: NumericInput): FieldResult {
     const { angleDeg, error } = parseAngle(input.text)
-    if (error) return { value: null, error: `editor.angleErrors.${error}` }
+    if (error) {
+        return { value: null, error: `editor.angleErrors.${error}` }
+    }
     return { value: getPrefilledValue(input) ?? angleDeg }
 }
 
 function readWallLength(input: NumericInput, units: Units): FieldResult {
     const result = readLength(input, units)
-    if (result.value === null || isWallLengthValid(result.value)) return result
+    if (result.value === null || isWallLengthValid(result.value)) {
+        return result
+    }
     return { value: null, error: 'editor.limits.wallLength' }
 }
 
 function readCeilingHeight(input: NumericInput, units: Units): FieldResult {
-    if (input.text.trim() === '') return { value: null }
+    if (input.text.trim() === '') {
+        return { value: null }
+    }
     const { value, error } = readLength(input, units)
     if (
         value !== null &&
@@ -99,12 +107,16 @@ function classifyOutline(
     isComplete: boolean,
     hasClosingWall: boolean,
 ): Pick<DraftEvaluation, 'status' | 'invalidWallIndices'> {
-    if (!isComplete) return { status: 'incomplete', invalidWallIndices: [] }
+    if (!isComplete) {
+        return { status: 'incomplete', invalidWallIndices: [] }
+    }
     const error = validateCorners(corners)
-    if (error)
+    if (error) {
         return { status: error.code, invalidWallIndices: error.wallIndices }
-    if (!isClockwise(corners))
+    }
+    if (!isClockwise(corners)) {
         return { status: 'anticlockwise', invalidWallIndices: [] }
+    }
     return {
         status: hasClosingWall ? 'open' : 'closed',
         invalidWallIndices: [],
@@ -139,7 +151,9 @@ export function evaluateDraft(draft: RoomDraft, units: Units): DraftEvaluation {
 
     const fieldErrors = new Map<FieldId, FieldError>()
     const addError = (fieldId: FieldId, error?: FieldError): void => {
-        if (error) fieldErrors.set(fieldId, error)
+        if (error) {
+            fieldErrors.set(fieldId, error)
+        }
     }
     addError('name', validateName(draft.name))
     addError('notes', validateNotes(draft.notes))

@@ -31,8 +31,9 @@ export function createSavePlan({
     const { id, name, notes, isApproximate } = draft
     const { ceilingHeightCm } = evaluation
     const room = { id, name, notes, isApproximate, ceilingHeightCm }
-    if (!original)
+    if (!original) {
         return { request: { room, corners: evaluation.corners }, conflicts: [] }
+    }
 
     const isOutlineEdited = !isSameDraft(draft.outline, initialDraft.outline)
     const corners = isOutlineEdited ? evaluation.corners : original.corners

@@ -41,13 +41,17 @@ export function useSaveRoom(onSaved: () => void): RoomSaver {
         runPremiumAction(() => {
             runExclusively(async () => {
                 const result = await saveRoom(request)
-                if (!result.error) finishSaving()
+                if (!result.error) {
+                    finishSaving()
+                }
             })
         })
     }
 
     function saveDraft(state: EditorState): void {
-        if (isSavedRef.current) return
+        if (isSavedRef.current) {
+            return
+        }
         if (state.original && isSameDraft(state.draft, state.initialDraft)) {
             finishSaving()
             return
@@ -63,7 +67,9 @@ export function useSaveRoom(onSaved: () => void): RoomSaver {
 
     function resolveConflicts(resolution: ConflictResolution): void {
         setPendingPlan(null)
-        if (!pendingPlan || resolution === 'cancel') return
+        if (!pendingPlan || resolution === 'cancel') {
+            return
+        }
         const removedPoints =
             resolution === 'delete' ? pendingPlan.conflicts : []
         writeRoom({

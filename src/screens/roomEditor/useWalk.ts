@@ -25,22 +25,29 @@ export function useWalk(hasPedometer: boolean): WalkRecording {
     const [isStalled, setIsStalled] = useState(false)
 
     useEffect(() => {
-        if (!isScreenActive) return
+        if (!isScreenActive) {
+            return
+        }
         const tracker = createStepTracker()
         let hasField = false
         let hasAcceleration = false
 
         const releaseLock = keepAwake.acquireLock()
         const unsubscribeField = magnetometer.subscribe((field) => {
-            if (isValidSample(field)) hasField = true
+            if (isValidSample(field)) {
+                hasField = true
+            }
             tracker.addField(field)
         })
         const unsubscribeAcceleration = motion.subscribeToAcceleration(
             (acceleration) => {
-                if (isValidSample(acceleration)) hasAcceleration = true
+                if (isValidSample(acceleration)) {
+                    hasAcceleration = true
+                }
                 const headingDeg = tracker.addAcceleration(acceleration)
-                if (headingDeg !== null)
+                if (headingDeg !== null) {
                     dispatchWalk({ type: 'addStep', headingDeg })
+                }
             },
         )
         const stallTimer = setInterval(() => {
@@ -58,10 +65,14 @@ export function useWalk(hasPedometer: boolean): WalkRecording {
     }, [isScreenActive, keepAwake, magnetometer, motion])
 
     useEffect(() => {
-        if (!isScreenActive || !hasPedometer) return
+        if (!isScreenActive || !hasPedometer) {
+            return
+        }
         let previousCount = 0
         return motion.subscribeToStepCount((totalCount) => {
-            if (totalCount <= previousCount) return
+            if (totalCount <= previousCount) {
+                return
+            }
             dispatchWalk({
                 type: 'addPedometerSteps',
                 stepCount: totalCount - previousCount,

@@ -30,7 +30,9 @@ export function OverflowMenu({ label, items }: Props): ReactNode {
     }
 
     // A `Menu` that fades out stays above the next screen, so it is mounted only while it is open.
-    if (!isOpen) return button
+    if (!isOpen) {
+        return button
+    }
     return (
         <Menu
             visible

@@ -46,7 +46,9 @@ function useWallFindings(
     const formatters = useFormatters()
     const estimate = estimateStuds(wall, wallPoints)
     const findings = describeStudEstimate(estimate, { t, formatters })
-    if (estimate.studs.length > 0) return { estimate, cards: findings }
+    if (estimate.studs.length > 0) {
+        return { estimate, cards: findings }
+    }
 
     const hint =
         wallPoints.length > 0

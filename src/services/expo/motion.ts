@@ -30,7 +30,9 @@ export function createMotionService(): MotionService {
             }
         },
         requestPedometerAccess: async () => {
-            if (!(await Pedometer.isAvailableAsync())) return false
+            if (!(await Pedometer.isAvailableAsync())) {
+                return false
+            }
             const { granted } = await Pedometer.requestPermissionsAsync()
             return granted
         },
