@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
         borderRadius: 18,
         paddingLeft: 10,
         paddingRight: 14,
+        paddingVertical: 4,
     },
     label: { flexShrink: 1, lineHeight: 18 },
 })
