@@ -8,7 +8,7 @@ import { AppThemeProvider } from './AppThemeProvider'
 import { LanguageProvider } from './LanguageProvider'
 import { PremiumProvider } from './PremiumProvider'
 import { ServicesContext } from './ServicesContext'
-import { SnackbarProvider } from './SnackbarProvider'
+
 import { useStartup } from './useStartup'
 
 interface Props {
@@ -59,9 +59,7 @@ function StoreDependentProviders({
     const language = useAppSelector((state) => state.settings.language)
     return (
         <LanguageProvider setting={language}>
-            <SnackbarProvider>
-                <PremiumProvider>{children}</PremiumProvider>
-            </SnackbarProvider>
+            <PremiumProvider>{children}</PremiumProvider>
         </LanguageProvider>
     )
 }

@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react'
 import { Portal } from 'react-native-paper'
 import { PeakHoldProvider } from '../../context/PeakHoldProvider'
+import { SnackbarProvider } from '../../context/SnackbarProvider'
 import { useAppSelector } from '../../store/hooks'
 import { useAppTheme } from '../../theme/theme'
 import { useWriteFailureMessage } from './useWriteFailureMessage'
@@ -15,7 +16,6 @@ import { useWriteFailureMessage } from './useWriteFailureMessage'
 export function RootNavigator(): ReactNode {
     const { dark, colors } = useAppTheme()
     const baseTheme = dark ? DarkTheme : DefaultTheme
-    useWriteFailureMessage()
 
     return (
         <ThemeProvider
@@ -24,26 +24,31 @@ export function RootNavigator(): ReactNode {
                 colors: { ...baseTheme.colors, background: colors.background },
             }}
         >
-            {/* Dialogs and menus render in this host, where the store and the translations are available. */}
+            {/* Dialogs and menus render in this host: inside the app's providers and above the snackbar. */}
             <Portal.Host>
-                <PeakHoldProvider>
-                    <Stack
-                        screenOptions={({ route }) => ({
-                            headerShown: false,
-                            animation:
-                                route.name === 'paywall'
-                                    ? 'slide_from_bottom'
-                                    : 'default',
-                        })}
-                        screenLayout={({ route, children }) => (
-                            <SafetyGate routeName={route.name}>
-                                {children}
-                            </SafetyGate>
-                        )}
-                    />
-                </PeakHoldProvider>
+                <SnackbarProvider>
+                    <PeakHoldProvider>
+                        <RootStack />
+                    </PeakHoldProvider>
+                </SnackbarProvider>
             </Portal.Host>
         </ThemeProvider>
+    )
+}
+
+function RootStack(): ReactNode {
+    useWriteFailureMessage()
+    return (
+        <Stack
+            screenOptions={({ route }) => ({
+                headerShown: false,
+                animation:
+                    route.name === 'paywall' ? 'slide_from_bottom' : 'default',
+            })}
+            screenLayout={({ route, children }) => (
+                <SafetyGate routeName={route.name}>{children}</SafetyGate>
+            )}
+        />
     )
 }
 
