@@ -8,6 +8,7 @@ import { ZERO_VECTOR } from '../../src/domain/signal/vector'
 import {
     startScanSession,
     type ScanFeedback,
+    type ScanOutput,
 } from '../../src/hooks/scanSession'
 import { VIBRATION_DURATIONS_MS } from '../../src/services/haptics'
 import type { FieldSource } from './sources'
@@ -22,6 +23,8 @@ export interface FeedbackLoopOptions extends WallOptions {
     actuator?: FieldSource
     /** The time from a request to the start of its vibration. */
     actuatorDelayMs?: number
+    /** Derives the level and the cue from each reading. Without it, the strength drives the feedback. */
+    mapReading?: (reading: Reading) => ScanOutput
 }
 
 export interface FeedbackLoop {
@@ -75,7 +78,7 @@ export function simulateFeedbackLoop(
         getMode: () => mode,
         mapReading: (reading) => {
             loop.readings.push(reading)
-            return undefined
+            return options.mapReading?.(reading)
         },
         playFeedback: ({ type }) => {
             loop.events.push({ type, timestampMs })

@@ -37,6 +37,10 @@ export interface Pass {
     screwTimeMs: number
 }
 
+export function drawSpeedCmPerS(random: Random): number {
+    return random.drawUniform(5, 25)
+}
+
 /** Returns a screw at `xCm` with a random offset from the path, depth and polarity. */
 export function drawScrew(
     random: Random,
@@ -66,7 +70,7 @@ function drawCable(random: Random, mains: MainsOptions): FieldSource {
 export function simulatePass(options: PassOptions): Pass {
     const { seed, phone, screwAmplitudeUt = 0, cable } = options
     const random = createRandom(seed, 1)
-    const speedCmPerS = options.speedCmPerS ?? random.drawUniform(5, 25)
+    const speedCmPerS = options.speedCmPerS ?? drawSpeedCmPerS(random)
     const path = createWaypointPath([
         [REST_DURATION_MS, 0],
         [PASS_DURATION_MS, (speedCmPerS * SWEEP_DURATION_MS) / 1000],

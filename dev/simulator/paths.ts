@@ -7,20 +7,25 @@ export interface WallPosition {
 /** The sensor's position as a function of the time since the first sample. */
 export type Path = (timeMs: number) => WallPosition
 
-type Waypoint = readonly [timeMs: number, xCm: number]
+/** `yCm` defaults to 0. */
+export type Waypoint = readonly [timeMs: number, xCm: number, yCm?: number]
 
-/** Returns a path along `yCm` = 0 that interpolates `waypoints` linearly and ends at rest on the last. */
+/** Returns a path that interpolates `waypoints` linearly, and rests before the first and after the last. */
 export function createWaypointPath(waypoints: readonly Waypoint[]): Path {
     return (timeMs) => {
         const nextIndex = waypoints.findIndex(([endMs]) => endMs > timeMs)
-        if (nextIndex === 0) return { xCm: waypoints[0][1], yCm: 0 }
-        if (nextIndex === -1) {
-            return { xCm: waypoints[waypoints.length - 1][1], yCm: 0 }
+        if (nextIndex <= 0) {
+            const restIndex = nextIndex === 0 ? 0 : waypoints.length - 1
+            const [, xCm, yCm = 0] = waypoints[restIndex]
+            return { xCm, yCm }
         }
-        const [startMs, startCm] = waypoints[nextIndex - 1]
-        const [endMs, endCm] = waypoints[nextIndex]
+        const [startMs, startXCm, startYCm = 0] = waypoints[nextIndex - 1]
+        const [endMs, endXCm, endYCm = 0] = waypoints[nextIndex]
         const progress = (timeMs - startMs) / (endMs - startMs)
-        return { xCm: startCm + (endCm - startCm) * progress, yCm: 0 }
+        return {
+            xCm: startXCm + (endXCm - startXCm) * progress,
+            yCm: startYCm + (endYCm - startYCm) * progress,
+        }
     }
 }
 

@@ -51,7 +51,9 @@ export function createSensor(
 
     return (field) => {
         inputs.push(addVectors(field, random.drawVector(inputNoiseStdUt)))
-        if (inputs.length > averagedSampleCount) inputs.shift()
+        if (inputs.length > averagedSampleCount) {
+            inputs.shift()
+        }
         const mean = scaleVector(
             inputs.reduce((sum, input) => addVectors(sum, input), ZERO_VECTOR),
             1 / inputs.length,

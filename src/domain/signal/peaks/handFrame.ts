@@ -1,14 +1,14 @@
 import type { Vector3 } from '../vector'
 
-/** The components of a field change, on axes that an unsteady hand affects differently. */
-export type HandComponents = readonly [
+/** One value for each of three perpendicular axes, which an unsteady hand affects differently. */
+export interface HandComponents {
     /** Along the background field, which no small rotation changes. */
-    parallel: number,
+    parallel: number
     /** Changed only by rocking, which the wall limits. */
-    rocking: number,
+    rocking: number
     /** Across the field in the screen's plane. On a wall it is roughly horizontal. */
-    twist: number,
-]
+    twist: number
+}
 
 /** Returns a function that splits a change of the field `background` into its hand components. */
 export function createHandProjection(
@@ -26,10 +26,10 @@ export function createHandProjection(
 
     return ({ x, y, z }) => {
         const inPlane = x * cosAzimuth + y * sinAzimuth
-        return [
-            inPlane * cosElevation + z * sinElevation,
-            z * cosElevation - inPlane * sinElevation,
-            y * cosAzimuth - x * sinAzimuth,
-        ]
+        return {
+            parallel: inPlane * cosElevation + z * sinElevation,
+            rocking: z * cosElevation - inPlane * sinElevation,
+            twist: y * cosAzimuth - x * sinAzimuth,
+        }
     }
 }

@@ -5,6 +5,7 @@ import {
     subtractVectors,
 } from '../vector'
 import type { FieldHistory } from './fieldHistory'
+import type { HandComponents } from './handFrame'
 
 /** The number of values before a running variance is reliable: 0.5 s. */
 export const WARM_UP_COUNT = 25
@@ -17,12 +18,18 @@ const MIN_SENSOR_VARIANCE = 0.001
 const MIN_BLOCK_LENGTH = 5
 const MAX_BLOCK_LENGTH = 20
 const MIN_SAMPLES_PER_BLOCK = 2
+/** The contrast that the building's field and the sensor's slow drift cause on each axis. */
+const DRIFT_STD_UT = 0.055
+/** The contrast that a hand causes by rocking the phone. A lower value gives false peaks on quiet sensors. */
+const ROCKING_STD_UT = 0.175
+/** Discounts the observed variance, which is noisy, before it overrides the modelled one. */
+const OBSERVED_VARIANCE_FACTOR = 0.9
 
 /**
  * Returns a function that takes a zero-mean `value` and returns the running variance. The outlier
  * limit is relative to that variance or to `expectedVariance`, whichever is larger.
  */
-export function createRunningVariance(): (
+function createRunningVariance(): (
     value: number,
     expectedVariance: number,
 ) => number {
@@ -54,7 +61,9 @@ export function createSensorNoiseEstimator(
         )
         const endIndex = history.getLength()
         const startIndex = endIndex - 3 * length
-        if (startIndex < 0) return 0
+        if (startIndex < 0) {
+            return 0
+        }
 
         const before = history.computeMean(startIndex, startIndex + length)
         const center = history.computeMean(
@@ -73,4 +82,39 @@ export function createSensorNoiseEstimator(
             MIN_SENSOR_VARIANCE,
         )
     }
+}
+
+/**
+ * Returns a function to call once per bin, which returns the variance in µT² that a window's
+ * `contrast` has without a screw. On each axis, that is the modelled sum of sensor noise, drift and
+ * hand motion, or the observed variance if it is larger.
+ *
+ * @param noiseGain - The factor from `sensorVariance` to the variance of the contrast.
+ */
+export function createContrastNoiseEstimator(
+    noiseGain: number,
+    twistStdUt: number,
+): (contrast: HandComponents, sensorVariance: number) => HandComponents {
+    function createAxisEstimator(
+        handVariance: number,
+    ): (contrastUt: number, sensorVariance: number) => number {
+        const updateVariance = createRunningVariance()
+        return (contrastUt, sensorVariance) => {
+            const modelled =
+                sensorVariance * noiseGain + DRIFT_STD_UT ** 2 + handVariance
+            const observed = updateVariance(contrastUt, modelled)
+            return Math.max(modelled, OBSERVED_VARIANCE_FACTOR * observed)
+        }
+    }
+    const estimateParallel = createAxisEstimator(0)
+    const estimateRocking = createAxisEstimator(ROCKING_STD_UT ** 2)
+    const estimateTwist = createAxisEstimator(
+        ROCKING_STD_UT ** 2 + twistStdUt ** 2,
+    )
+
+    return ({ parallel, rocking, twist }, sensorVariance) => ({
+        parallel: estimateParallel(parallel, sensorVariance),
+        rocking: estimateRocking(rocking, sensorVariance),
+        twist: estimateTwist(twist, sensorVariance),
+    })
 }

@@ -1,3 +1,13 @@
+/**
+ * Passing a screw moves the field vector away from the background and back to it. For each 20 ms:
+ *
+ * 1. `resampler.ts` turns the samples into one bin, and `fieldHistory.ts` stores it.
+ * 2. `slidingWindow.ts` measures the contrast of the newest window: its centre block minus the
+ *    background on either side. `windowShapes.ts` has one window for each range of speeds.
+ * 3. `handFrame.ts` splits the contrast into three axes, and `noise.ts` gives the noise of each.
+ * 4. `windowScorer.ts` makes the window a candidate if its contrast exceeds the noise and is no step.
+ * 5. This file reports the best of the candidates that one screw produces.
+ */
 import { BIN_DURATION_MS } from '../binning'
 import type { Sample } from '../sample'
 import { computeDistance } from '../vector'
@@ -61,8 +71,12 @@ export function createPeakDetector(
                 sensorVariance,
                 previous?.centerIndex ?? 0,
             )
-            if (!candidate || isSideLobe(candidate, previous)) continue
-            if (candidate.score > (best?.score ?? 0)) best = candidate
+            if (!candidate || isSideLobe(candidate, previous)) {
+                continue
+            }
+            if (candidate.score > (best?.score ?? 0)) {
+                best = candidate
+            }
         }
     }
 
@@ -87,7 +101,9 @@ export function createPeakDetector(
         for (const field of resampleField(sample)) {
             history.addField(field)
             updateBestCandidate()
-            if (!best || !isConfirmed(best)) continue
+            if (!best || !isConfirmed(best)) {
+                continue
+            }
             previous = best
             peaks.push({
                 timestampMs: startMs + best.centerIndex * BIN_DURATION_MS,

@@ -27,7 +27,8 @@ export interface SlidingWindow {
     afterWeight: number
     /** The variance of `contrast` for white noise with a variance of 1 per bin. */
     noiseGain: number
-    lobeLength: number
+    /** The same for the reversal. */
+    reversalNoiseGain: number
     getStartIndex(): number
     getCenterIndex(): number
     measureBlocks(): Blocks
@@ -60,7 +61,7 @@ export function createSlidingWindow(
             1 / centerLength +
             (1 - afterWeight) ** 2 / beforeLength +
             afterWeight ** 2 / afterLength,
-        lobeLength,
+        reversalNoiseGain: 2 / lobeLength,
         getStartIndex,
         getCenterIndex: () =>
             getStartIndex() + beforeLength + (centerLength - 1) / 2,

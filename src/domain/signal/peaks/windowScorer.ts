@@ -1,7 +1,7 @@
 import { computeMagnitude, type Vector3 } from '../vector'
 import type { FieldHistory } from './fieldHistory'
 import { createHandProjection, type HandComponents } from './handFrame'
-import { createRunningVariance, WARM_UP_COUNT } from './noise'
+import { createContrastNoiseEstimator, WARM_UP_COUNT } from './noise'
 import {
     type Blocks,
     createSlidingWindow,
@@ -9,19 +9,15 @@ import {
 } from './slidingWindow'
 import type { WindowShape } from './windowShapes'
 
-/** A score is a squared signal-to-noise ratio. */
-const MIN_SCORE = 17
-const ROCKING_STD_UT = 0.2
+/** A score is a squared signal-to-noise ratio, summed over the axes. */
+const MIN_SCORE = 18
 /** The twist axis is the least predictable, and a screw seldom peaks along it. */
 const TWIST_WEIGHT = 0.6
-const AXIS_WEIGHTS: HandComponents = [1, 1, TWIST_WEIGHT]
-/** Discounts the observed variance, which is noisy, before it overrides the modelled one. */
-const OBSERVED_VARIANCE_FACTOR = 0.9
 const MIN_SYMMETRY = 0.55
 /** A lower symmetry reduces the score. */
 const FULL_SYMMETRY = 0.8
 /** The largest step across a window, relative to its contrast. */
-const MAX_STEP_RATIO = 2
+const MAX_STEP_RATIO = 1.5
 /** The largest score of a reversal, relative to that of the contrast. */
 const MAX_REVERSAL_RATIO = 0.5
 
@@ -35,62 +31,66 @@ export interface Candidate {
     contrastUt: number
 }
 
-/** Returns the dot product of `a` and `b`, with each axis multiplied by its entry in `weights`. */
+/** Returns the dot product of `a` and `b` in units of the noise. For `a` = `b`, that is its score. */
 function computeWeightedProduct(
     a: HandComponents,
     b: HandComponents,
-    weights: readonly number[],
+    variance: HandComponents,
 ): number {
     return (
-        a[0] * b[0] * weights[0] +
-        a[1] * b[1] * weights[1] +
-        a[2] * b[2] * weights[2]
+        (a.parallel * b.parallel) / variance.parallel +
+        (a.rocking * b.rocking) / variance.rocking +
+        (TWIST_WEIGHT * a.twist * b.twist) / variance.twist
     )
+}
+
+/**
+ * Returns 1 if the centre block differs equally from both outer blocks, and 0 if it equals one.
+ *
+ * @param relativeTrend - The difference between the outer blocks, as a fraction of the contrast.
+ */
+function computeSymmetry(relativeTrend: number, afterWeight: number): number {
+    const rise = 1 + afterWeight * relativeTrend
+    const fall = 1 - (1 - afterWeight) * relativeTrend
+    return Math.min(rise, fall)
 }
 
 /** Returns 0 unless the field leaves the background and returns to it, which a recalibration step does not. */
 function computeScore(
     window: SlidingWindow,
     blocks: Blocks,
-    weights: readonly number[],
+    variance: HandComponents,
 ): number {
     const projectChange = createHandProjection(blocks.background)
     const contrast = projectChange(blocks.contrast)
-    const contrastScore = computeWeightedProduct(contrast, contrast, weights)
+    const contrastScore = computeWeightedProduct(contrast, contrast, variance)
 
-    // The symmetry is 1 if the centre differs equally from both outer blocks, and 0 for a step.
-    const skew =
-        computeWeightedProduct(projectChange(blocks.trend), contrast, weights) /
-        contrastScore
-    const symmetry = Math.min(
-        1 + window.afterWeight * skew,
-        1 - (1 - window.afterWeight) * skew,
+    const trend = projectChange(blocks.trend)
+    const symmetry = computeSymmetry(
+        computeWeightedProduct(trend, contrast, variance) / contrastScore,
+        window.afterWeight,
     )
-    if (symmetry < MIN_SYMMETRY) return 0
-
-    const [parallelWeight, rockingWeight, twistWeight] = weights
-    const step = projectChange(window.measureStep())
-    const stepScore = computeWeightedProduct(step, step, [
-        parallelWeight,
-        rockingWeight,
-        0,
-    ])
-    if (stepScore > MAX_STEP_RATIO ** 2 * contrastScore) return 0
+    // Slow twisting alone makes the ends of a window differ, so that axis is left out.
+    const step = { ...projectChange(window.measureStep()), twist: 0 }
+    const stepScore = computeWeightedProduct(step, step, variance)
+    if (
+        symmetry < MIN_SYMMETRY ||
+        stepScore > MAX_STEP_RATIO ** 2 * contrastScore
+    ) {
+        return 0
+    }
 
     // The field along a horizontal sweep reverses over a screw, which is further evidence.
-    const [, , reversalUt] = projectChange(window.measureReversal(blocks.trend))
-    const reversalWeight =
-        ((twistWeight / TWIST_WEIGHT) * window.noiseGain) /
-        (2 / window.lobeLength)
+    const reversalUt = projectChange(window.measureReversal(blocks.trend)).twist
+    const reversalVariance =
+        (variance.twist * window.reversalNoiseGain) / window.noiseGain
     const reversalScore = Math.min(
-        reversalUt ** 2 * reversalWeight,
+        reversalUt ** 2 / reversalVariance,
         MAX_REVERSAL_RATIO * contrastScore,
     )
 
-    return (
-        (contrastScore + reversalScore) *
-        Math.min(1, symmetry / FULL_SYMMETRY) ** 2
-    )
+    const symmetryFactor = Math.min(1, symmetry / FULL_SYMMETRY) ** 2
+    return (contrastScore + reversalScore) * symmetryFactor
 }
 
 /**
@@ -102,39 +102,32 @@ export function createWindowScorer(
     shape: WindowShape,
 ): (sensorVariance: number, minStartIndex: number) => Candidate | null {
     const window = createSlidingWindow(history, shape)
-    const handVariances: HandComponents = [
-        0,
-        ROCKING_STD_UT ** 2,
-        ROCKING_STD_UT ** 2 + shape.twistStdUt ** 2,
-    ]
-    const varianceUpdaters = handVariances.map(() => createRunningVariance())
+    const estimateVariance = createContrastNoiseEstimator(
+        window.noiseGain,
+        shape.twistStdUt,
+    )
 
     return (sensorVariance, minStartIndex) => {
         const startIndex = window.getStartIndex()
-        if (startIndex < minStartIndex) return null
-
+        if (startIndex < minStartIndex) {
+            return null
+        }
         const blocks = window.measureBlocks()
-        const contrast = createHandProjection(blocks.background)(
-            blocks.contrast,
-        )
-        const weights = contrast.map((valueUt, axisIndex) => {
-            const modelled =
-                sensorVariance * window.noiseGain +
-                shape.driftStdUt ** 2 +
-                handVariances[axisIndex]
-            const observed = varianceUpdaters[axisIndex](valueUt, modelled)
-            return (
-                AXIS_WEIGHTS[axisIndex] /
-                Math.max(modelled, OBSERVED_VARIANCE_FACTOR * observed)
-            )
-        })
+        const projectChange = createHandProjection(blocks.background)
+        const contrast = projectChange(blocks.contrast)
+        const variance = estimateVariance(contrast, sensorVariance)
+
+        // This upper bound rejects most windows without the cost of the full score.
         const maxScore =
             (1 + MAX_REVERSAL_RATIO) *
-            computeWeightedProduct(contrast, contrast, weights)
-        if (maxScore < MIN_SCORE || startIndex < WARM_UP_COUNT) return null
-
-        const score = computeScore(window, blocks, weights)
-        if (score < MIN_SCORE) return null
+            computeWeightedProduct(contrast, contrast, variance)
+        if (maxScore < MIN_SCORE || startIndex < WARM_UP_COUNT) {
+            return null
+        }
+        const score = computeScore(window, blocks, variance)
+        if (score < MIN_SCORE) {
+            return null
+        }
         return {
             score,
             startIndex,
