@@ -1,33 +1,56 @@
 import { BIN_DURATION_MS } from '../binning'
 import { clampStrength, MAX_STRENGTH } from '../strength'
-import { computeDotProduct, computeMagnitude, type Vector3 } from '../vector'
+import {
+    computeDotProduct,
+    computeMagnitude,
+    subtractVectors,
+    type Vector3,
+} from '../vector'
+import { createReturnDetector } from './returnDetector'
 
 /** A change above this multiple of the peak means that the phone is on a line closer to the screw. */
-export const RISING_RATIO = 1.25
+const RISING_RATIO = 1.25
 /** A change above this multiple of the peak is another source, or the phone leaving the wall. */
 const MAX_CHANGE_RATIO = 3
-/** A new maximum counts as the peak once the change has fallen below this fraction of it. */
-const CONFIRMATION_RATIO = 0.8
-/** Limits the allowance for noise to this fraction of the peak. */
-const MAX_TOLERANCE_RATIO = 0.3
+/** A change below this fraction of the peak counts as the background. */
+const BACKGROUND_RATIO = 0.4
+/** On a continued sweep, the building's field can imitate a peak of up to this amplitude. */
+const MAX_BUILDING_CHANGE_UT = 6
+/** The smoothed field has this fraction of one bin's noise. */
+const SMOOTHED_NOISE_RATIO = 0.5
 const ROCKING_TOLERANCE_UT = 0.3
+/** The full scale is at least this multiple of the tolerance, so that noise cannot fill it. */
+const MIN_FULL_SCALE_RATIO = 2
 const ON_PEAK_LEVEL = 25
 const CENTER_ENTRY_LEVEL = 85
-const CENTER_EXIT_LEVEL = 65
+const CENTER_EXIT_LEVEL = 70
 /** A sweep crosses the entry level on the slope of a stronger screw in less time than this. */
 const CENTER_DEBOUNCE_MS = 120
-const RETURN_TIMEOUT_MS = 8000
+/** The longest time in the `passed` or the `rising` phase. */
+const PHASE_TIMEOUT_MS = 8000
+/** A slow return stays on the top for at least this long, and a sweep does not. */
+const MIN_DWELL_MS = 600
+/** After a dwell, the detector can report the top itself, and later the dip before the next return. */
+const TOP_LOCKOUT_MS = 1200
+const DIP_LOCKOUT_MS = 4000
 
 export interface CenteringState {
+    /** `rising` is a high level that may not be the screw's top. It lasts until the phone has crossed it. */
     phase: 'passed' | 'rising' | 'center'
     level: number
+    /** The distance of the field from the background. */
+    changeUt: number
 }
 
 /** Guides the phone back to one peak. */
 export interface Centering {
-    /** Takes each bin's difference from the background. Returns null once the peak is left behind. */
-    addChange(change: Vector3): CenteringState | null
-    isOnPeak(): boolean
+    background: Vector3
+    /** Takes the smoothed field of each bin. Returns null once the peak is left behind. */
+    addField(field: Vector3): CenteringState | null
+    /** Returns the amplitude of the highest top that the phone has crossed. */
+    getPeakUt(): number
+    /** Returns true if moving around this peak explains a detected peak of `changeUt` from its background. */
+    isPeakExplained(changeUt: number): boolean
 }
 
 /** Returns a level from 0 to 100. It is quadratic, so that it changes fastest near `fullScaleUt`. */
@@ -38,54 +61,97 @@ export function computeLevel(changeUt: number, fullScaleUt: number): number {
 }
 
 /**
- * Scales the level to `peakChange`, counting only the part of a change that has its direction.
- * Above that peak the phase is `rising`, until the phone has passed the new maximum too.
+ * Scales the level to a peak whose top has the field `background` + `peakChange`. Only the part of
+ * a change that has the direction of `peakChange` counts.
  */
 export function createCentering(
+    background: Vector3,
     peakChange: Vector3,
     noiseUt: number,
 ): Centering {
-    const passedUt = computeMagnitude(peakChange)
-    const toleranceUt = Math.min(
-        noiseUt + ROCKING_TOLERANCE_UT,
-        MAX_TOLERANCE_RATIO * passedUt,
-    )
-    let confirmedUt = passedUt
-    let maxUt = passedUt
-    let centeredMs = 0
-    let offPeakMs = 0
+    const initialPeakUt = computeMagnitude(peakChange)
+    const toleranceUt = SMOOTHED_NOISE_RATIO * noiseUt + ROCKING_TOLERANCE_UT
+    const detectReturn = createReturnDetector()
+    /** True once the building's field is ruled out as the cause of a high level. */
+    let isVerified = initialPeakUt > MAX_BUILDING_CHANGE_UT
+    let peakUt = initialPeakUt
+    let maxUt = initialPeakUt
+    let level = 0
+    let phase: CenteringState['phase'] = 'passed'
+    let phaseDurationMs = 0
+    let aboveEntryMs = 0
+    let sinceDwellMs = Infinity
+
+    function updateLevel(change: Vector3): void {
+        const projectedUt =
+            computeDotProduct(change, peakChange) / initialPeakUt
+        maxUt = Math.max(maxUt, projectedUt - toleranceUt)
+        level = computeLevel(
+            projectedUt,
+            Math.max(maxUt - toleranceUt, MIN_FULL_SCALE_RATIO * toleranceUt),
+        )
+        aboveEntryMs =
+            level >= CENTER_ENTRY_LEVEL ? aboveEntryMs + BIN_DURATION_MS : 0
+    }
+
+    function getNextPhase(isReturn: boolean): CenteringState['phase'] {
+        if (phase === 'rising') {
+            return level < ON_PEAK_LEVEL ? 'passed' : 'rising'
+        }
+        if (level < CENTER_EXIT_LEVEL) {
+            return 'passed'
+        }
+        if (maxUt > RISING_RATIO * peakUt || !(isVerified || isReturn)) {
+            return 'rising'
+        }
+        return aboveEntryMs >= CENTER_DEBOUNCE_MS ? 'center' : phase
+    }
+
+    function updatePhase(changeUt: number): void {
+        const backgroundLimitUt = BACKGROUND_RATIO * maxUt
+        const nextPhase = getNextPhase(
+            detectReturn(changeUt < backgroundLimitUt),
+        )
+        const isDwelling = phase !== 'passed' && phaseDurationMs >= MIN_DWELL_MS
+        sinceDwellMs = isDwelling ? 0 : sinceDwellMs + BIN_DURATION_MS
+        const hasCrossedTop = phase === 'rising' && nextPhase === 'passed'
+        if (hasCrossedTop) {
+            peakUt = maxUt
+            // Unlike the building's field, a screw has the same background on both sides.
+            isVerified ||=
+                isDwelling && changeUt < backgroundLimitUt + toleranceUt
+        }
+        isVerified ||= nextPhase === 'center'
+        phaseDurationMs =
+            nextPhase === phase ? phaseDurationMs + BIN_DURATION_MS : 0
+        phase = nextPhase
+    }
 
     return {
-        isOnPeak: () => offPeakMs === 0,
-        addChange: (change) => {
-            if (
-                offPeakMs > RETURN_TIMEOUT_MS ||
-                computeMagnitude(change) > MAX_CHANGE_RATIO * passedUt
-            ) {
+        background,
+        getPeakUt: () => peakUt,
+        isPeakExplained: (changeUt) => {
+            const isDip = changeUt < BACKGROUND_RATIO * maxUt
+            const lockoutMs = isDip ? DIP_LOCKOUT_MS : TOP_LOCKOUT_MS
+            return (
+                isVerified &&
+                (level >= ON_PEAK_LEVEL || sinceDwellMs < lockoutMs)
+            )
+        },
+        addField: (field) => {
+            const change = subtractVectors(field, background)
+            const changeUt = computeMagnitude(change)
+            const hasTimedOut =
+                phase !== 'center' && phaseDurationMs > PHASE_TIMEOUT_MS
+            if (hasTimedOut || changeUt > MAX_CHANGE_RATIO * peakUt) {
                 return null
             }
-            const changeUt = computeDotProduct(change, peakChange) / passedUt
-            maxUt = Math.max(maxUt, changeUt - toleranceUt)
-            if (changeUt < CONFIRMATION_RATIO * maxUt) confirmedUt = maxUt
-
-            const level = computeLevel(changeUt, maxUt - toleranceUt)
-            offPeakMs = level < ON_PEAK_LEVEL ? offPeakMs + BIN_DURATION_MS : 0
-            if (maxUt > RISING_RATIO * confirmedUt) {
-                centeredMs = 0
-                return {
-                    phase: 'rising',
-                    level: Math.min(level, CENTER_EXIT_LEVEL),
-                }
-            }
-            const minLevel =
-                centeredMs >= CENTER_DEBOUNCE_MS
-                    ? CENTER_EXIT_LEVEL
-                    : CENTER_ENTRY_LEVEL
-            centeredMs = level >= minLevel ? centeredMs + BIN_DURATION_MS : 0
-            return {
-                phase: centeredMs >= CENTER_DEBOUNCE_MS ? 'center' : 'passed',
-                level,
-            }
+            updateLevel(change)
+            updatePhase(changeUt)
+            // A full level would sound like the centre.
+            const maxLevel =
+                phase === 'rising' ? CENTER_EXIT_LEVEL : MAX_STRENGTH
+            return { phase, level: Math.min(level, maxLevel), changeUt }
         },
     }
 }

@@ -42,12 +42,15 @@ export function createFieldFilter(): FieldFilter {
     return {
         addReading: ({ timestampMs, field: phoneField, isDisturbed }) => {
             const skippedMs = timestampMs - (bins.at(-1)?.timestampMs ?? 0)
-            if (smoothed && isDisturbed && skippedMs < MAX_SKIPPED_MS)
+            if (smoothed && isDisturbed && skippedMs < MAX_SKIPPED_MS) {
                 return smoothed
+            }
 
             const field = removeTwist(phoneField)
             bins.push({ timestampMs, field })
-            if (bins.length > WINDOW_LENGTH) bins.shift()
+            if (bins.length > WINDOW_LENGTH) {
+                bins.shift()
+            }
             smoothed = interpolateVectors(smoothed ?? field, field, EMA_ALPHA)
             return smoothed
         },

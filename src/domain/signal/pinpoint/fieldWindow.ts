@@ -1,9 +1,10 @@
-import { greatest, median } from 'd3-array'
+import { greatest, median, pairs } from 'd3-array'
 import type { Bin } from '../binning'
 import { computeMean } from '../statistics'
 import {
     computeDistance,
     computeMagnitude,
+    interpolateVectors,
     subtractVectors,
     type Vector3,
 } from '../vector'
@@ -38,7 +39,11 @@ export function findPeakChange(
                 Math.abs(bin.timestampMs - timestampMs) <= PEAK_TOLERANCE_MS,
         )
         .map(({ field }) => subtractVectors(field, background))
-    return greatest(changes, computeMagnitude)
+    // The maximum of single bins would overstate the peak by their noise.
+    const smoothedChanges = pairs(changes, (first, second) =>
+        interpolateVectors(first, second, 0.5),
+    )
+    return greatest(smoothedChanges, computeMagnitude)
 }
 
 /** Returns the mean error of one bin. */

@@ -7,51 +7,18 @@ import {
     type FieldSource,
 } from '../../../../dev/simulator/sources'
 import {
-    createWallSimulator,
-    type WallOptions,
-} from '../../../../dev/simulator/wallSimulator'
-import { createSignalPipeline, type Reading } from '../pipeline'
-import { addVectors, ZERO_VECTOR } from '../vector'
+    createOffset,
+    simulateReadings,
+    simulateReturn,
+    SWEEP,
+    trackReadings,
+} from '../../../test/pinpoint'
+import { addVectors } from '../vector'
 import {
     capturePinpointReading,
     createPinpointTracker,
     ZEROING_STATE,
 } from './pinpointTracker'
-import { createSensorSignalMeter } from './sensorSignal'
-
-/** Rests for 2 s, and passes 20 cm at 4000 ms. */
-const SWEEP = [
-    [2000, 0],
-    [4800, 28],
-] as const
-
-function simulateReadings(durationMs: number, options?: Partial<WallOptions>) {
-    const pipeline = createSignalPipeline({
-        baseline: { baselineMag: 48, noiseStd: 0.2 },
-        sensitivity: 'med',
-    })
-    return createWallSimulator({ seed: 1, ...options })
-        .readSamplesUntil(durationMs)
-        .flatMap((sample) => pipeline.addSample(sample))
-}
-
-/** Passes a screw at 20 cm, moves back slowly and rests at `endCm`. */
-function simulateReturn(amplitudeUt: number, endCm: number, durationMs = 9000) {
-    return simulateReadings(durationMs, {
-        sources: [createScrew({ xCm: 20, amplitudeUt })],
-        path: createWaypointPath([...SWEEP, [7500, endCm]]),
-    })
-}
-
-function trackReadings(readings: Reading[]) {
-    const states = readings.map(createPinpointTracker())
-    return states[states.length - 1]
-}
-
-function createOffset(zUt: number, startMs: number): FieldSource {
-    return (_, timeMs) =>
-        timeMs < startMs ? ZERO_VECTOR : { x: 0, y: 0, z: zUt }
-}
 
 describe('createPinpointTracker', () => {
     it.each([
@@ -251,22 +218,20 @@ describe('capturePinpointReading', () => {
                 .pulsing,
         ).toBe(true)
     })
-})
 
-describe('createSensorSignalMeter', () => {
-    it('has no change before the phone has rested', () => {
+    it('is pulsing if a cable was detected only on the return to the peak', () => {
+        const readings = simulateReturn(10, 20).map((reading) => ({
+            ...reading,
+            metal: {
+                ...reading.metal,
+                pulsing:
+                    reading.timestampMs > 8000 && reading.timestampMs < 8700,
+            },
+        }))
+
         expect(
-            simulateReadings(1000).map(createSensorSignalMeter()).at(-1),
-        ).toEqual({ level: 0, changeUt: null })
-    })
-
-    it('gives a level of 25 at half of the largest change', () => {
-        const sources = [createOffset(80, 2000), createOffset(-40, 3000)]
-
-        expect(
-            simulateReadings(8000, { sources })
-                .map(createSensorSignalMeter())
-                .at(-1)?.level,
-        ).toBe(25)
+            capturePinpointReading(trackReadings(readings), false, 'med')
+                .pulsing,
+        ).toBe(true)
     })
 })

@@ -2,14 +2,13 @@ import type { CapturedReading } from '../../room'
 import type { Sensitivity } from '../../settings'
 import type { Reading } from '../pipeline'
 import { clampStrength, MAX_STRENGTH, METAL_RANGE_UT } from '../strength'
-import { computeMagnitude, subtractVectors, type Vector3 } from '../vector'
+import { computeDistance, computeMagnitude, type Vector3 } from '../vector'
 import { createBackgroundFollower } from './backgroundFollower'
 import {
     type CenteringState,
     type Centering,
     computeLevel,
     createCentering,
-    RISING_RATIO,
 } from './centering'
 import { createFieldFilter, type FieldFilter, type Zero } from './fieldFilter'
 import { computeMedianField, findPeakChange } from './fieldWindow'
@@ -59,53 +58,74 @@ function createSearch(
     filter: FieldFilter,
     zero: Zero,
 ): (reading: Reading, field: Vector3) => PinpointState {
-    let background = createBackgroundFollower(zero)
+    let follower = createBackgroundFollower(zero)
     let centering: Centering | null = null
     let peaks: readonly PassedPeak[] = []
 
-    /** Returns true if `reading` has a peak other than the one that the phone is already on. */
-    function addPeak({ peak, metal }: Reading): boolean {
-        if (!peak) return false
-        const bins = filter.getBins()
-        if (!centering?.isOnPeak()) {
-            const field = background.isHeld()
-                ? computeMedianField(bins)
-                : background.getLatestField()
-            background = createBackgroundFollower({ ...zero, field })
+    function isNewPeak(timestampMs: number): boolean {
+        if (!centering) {
+            return true
         }
         const change = findPeakChange(
-            bins,
-            peak.timestampMs,
-            background.getField(),
+            filter.getBins(),
+            timestampMs,
+            centering.background,
         )
-        if (!change) return false
+        return (
+            change !== undefined &&
+            !centering.isPeakExplained(computeMagnitude(change))
+        )
+    }
 
-        const deltaUt = computeMagnitude(change)
-        const isStronger = deltaUt > RISING_RATIO * (peaks.at(-1)?.deltaUt ?? 0)
-        if (centering?.isOnPeak() && !isStronger) return false
-
-        centering = createCentering(change, zero.noiseUt)
-        peaks = [
-            ...peaks,
-            { timestampMs: peak.timestampMs, deltaUt, pulsing: metal.pulsing },
-        ]
+    /** Returns true if `reading` has a peak, and the guidance now leads to it. */
+    function addPeak({ peak, metal: { pulsing } }: Reading): boolean {
+        if (!peak || !isNewPeak(peak.timestampMs)) {
+            return false
+        }
+        const { timestampMs } = peak
+        const bins = filter.getBins()
+        if (follower.isHeld()) {
+            const field = computeMedianField(bins)
+            follower = createBackgroundFollower({ ...zero, field })
+        }
+        const background = follower.getField()
+        const change = findPeakChange(bins, timestampMs, background)
+        if (!change) {
+            return false
+        }
+        centering = createCentering(background, change, zero.noiseUt)
+        const deltaUt = centering.getPeakUt()
+        peaks = [...peaks, { timestampMs, deltaUt, pulsing }]
         return true
     }
 
+    /** A slow return can reveal a higher top than the sweep did, or a faint powered line. */
+    function updateLastPeak(deltaUt: number, isPulsing: boolean): void {
+        const { timestampMs, pulsing } = peaks[peaks.length - 1]
+        peaks = [
+            ...peaks.slice(0, -1),
+            { timestampMs, deltaUt, pulsing: pulsing || isPulsing },
+        ]
+    }
+
     return (reading, field) => {
-        background.addField(field)
-        const restingZero =
-            background.isHeld() && !centering ? filter.measureZero() : null
-        if (restingZero) background = createBackgroundFollower(restingZero)
+        follower.addField(field)
         const hasNewPeak = addPeak(reading)
 
-        const change = subtractVectors(field, background.getField())
-        const changeUt = computeMagnitude(change)
-        const centeringState = centering?.addChange(change)
-        if (centeringState)
-            return { ...centeringState, changeUt, peaks, hasNewPeak }
-
+        const centeringState = centering?.addField(field)
+        if (centering && centeringState) {
+            if (centeringState.phase !== 'passed') {
+                updateLastPeak(centering.getPeakUt(), reading.metal.pulsing)
+            }
+            return { ...centeringState, peaks, hasNewPeak }
+        }
         centering = null
+
+        const restingZero = follower.isHeld() ? filter.measureZero() : null
+        if (restingZero) {
+            follower = createBackgroundFollower(restingZero)
+        }
+        const changeUt = computeDistance(field, follower.getField())
         const level = computeLevel(changeUt, SEARCH_FULL_SCALE_UT)
         return { phase: 'searching', level, changeUt, peaks, hasNewPeak }
     }
@@ -128,11 +148,15 @@ export function createPinpointTracker(): PinpointTracker {
         const field = filter.addReading(reading)
         if (!search) {
             const zero = filter.measureZero()
-            if (zero) search = createSearch(filter, zero)
+            if (zero) {
+                search = createSearch(filter, zero)
+            }
             return ZEROING_STATE
         }
         const state = search(reading, field)
-        if (state.level < ONSET_LEVEL) belowOnsetAtMs = reading.timestampMs
+        if (state.level < ONSET_LEVEL) {
+            belowOnsetAtMs = reading.timestampMs
+        }
         return reading.timestampMs - belowOnsetAtMs < ONSET_DELAY_MS
             ? { ...state, level: 0 }
             : state

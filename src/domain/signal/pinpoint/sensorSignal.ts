@@ -22,7 +22,9 @@ export function createSensorSignalMeter(): (reading: Reading) => SensorSignal {
     return (reading) => {
         const field = filter.addReading(reading)
         zero ??= filter.measureZero()
-        if (!zero) return { level: 0, changeUt: null }
+        if (!zero) {
+            return { level: 0, changeUt: null }
+        }
 
         const changeUt = computeDistance(field, zero.field)
         fullScaleUt = Math.max(fullScaleUt, changeUt)

@@ -26,7 +26,7 @@ export const pinpoint: typeof english = {
         rising: {
             title: 'Hier stärker',
             description:
-                'Fahre langsam weiter, bis das Signal abfällt, und dann zurück.',
+                'Fahre langsam weiter, bis das Signal abklingt, und dann zurück.',
         },
         center: {
             title: 'Mitte',

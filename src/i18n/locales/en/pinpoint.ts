@@ -24,7 +24,7 @@ export const pinpoint = {
         rising: {
             title: 'Stronger here',
             description:
-                'Keep going slowly until the signal drops, then move back.',
+                'Keep going slowly until the signal fades, then move back.',
         },
         center: {
             title: 'Centre',
