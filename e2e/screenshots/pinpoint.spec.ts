@@ -18,6 +18,14 @@ test('pinpoint', async ({
         await captureScreen(`pinpoint-${name}`)
     }
 
+    async function restartWithScenario(
+        sensorScenario: Parameters<typeof setControls>[0]['sensorScenario'],
+    ) {
+        await setControls({ sensorScenario: 'rest' })
+        await pressButton(t('pinpoint.zero'))
+        await setControls({ sensorScenario })
+    }
+
     await launchApp({
         url: '/pinpoint',
         controls: { subscription: 'active', sensorScenario: 'rest' },
@@ -35,17 +43,18 @@ test('pinpoint', async ({
     await pressButton(t('pinpoint.sensorPosition.save'))
     await captureState(t('pinpoint.phases.searching.title'), 'searching')
 
-    await setControls({ sensorScenario: 'faint-screw-pass' })
+    await restartWithScenario('faint-screw-pass')
     await captureState('2', 'passed')
 
-    await setControls({ sensorScenario: 'rest' })
-    await pressButton(t('pinpoint.zero'))
-    await setControls({ sensorScenario: 'faint-screw-return' })
+    await restartWithScenario('faint-screw-return')
     await expect(page.getByText('2', { exact: true })).toBeVisible()
     await captureState(t('pinpoint.phases.center.title'), 'centre')
 
     await setControls({ sensorScenario: 'cable-60-hz' })
     await captureState(t('scan.poweredLine'), 'powered-line')
+
+    await restartWithScenario('closer-return')
+    await captureState(t('pinpoint.phases.rising.title'), 'stronger')
 
     await setControls({ sensorScenario: 'stalled' })
     await captureState(t('scan.notices.stalled.title'), 'stalled')

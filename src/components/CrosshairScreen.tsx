@@ -1,4 +1,3 @@
-import { bisect } from 'd3-array'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
@@ -12,11 +11,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Settings } from '../domain/settings'
 import { useLayoutSize } from '../hooks/useLayoutSize'
 import { Crosshair } from './Crosshair'
+import { TARGET_CLEARANCE } from './crosshairGeometry'
 import { Screen } from './Screen'
 
-/** The sensor heights, as fractions of the screen, at which the spacer moves below the next block. */
-const SPACER_THRESHOLDS = [0.36, 0.58, 0.8]
-const LAST_SPACER_INDEX = SPACER_THRESHOLDS.length
+/** Each block is above the target from this sensor position on, as a fraction of the screen's height. */
+const MIN_SENSOR_Y = { instructions: 0.42, figures: 0.56, footer: 0.68 }
+
+type Side = 'above' | 'below'
 
 interface Props {
     /** Null draws no crosshair. */
@@ -31,7 +32,7 @@ interface Props {
     readonly footer: ReactNode
 }
 
-/** Stacks three blocks under a crosshair, and puts the remaining height where the sensor is. */
+/** Stacks three blocks above and below the crosshair's target. Blocks that do not fit on their side scroll. */
 export function CrosshairScreen({
     sensorPosition,
     level,
@@ -48,50 +49,65 @@ export function CrosshairScreen({
     const content = useLayoutSize()
     const [spacerLayout, setSpacerLayout] = useState({ y: 0, height: 0 })
 
-    const spacerIndex = bisect(SPACER_THRESHOLDS, sensorPosition?.y ?? 0)
-    const isSpacerLast = spacerIndex === LAST_SPACER_INDEX
-    const spacerTop = height - insets.bottom - content.height + spacerLayout.y
+    const { x, y } = sensorPosition ?? { x: 0, y: 0 }
+    const center = { x: x * width, y: y * height }
+    const contentBottom = height - insets.bottom
+    const contentTop = contentBottom - content.height
+    const maxHeights = {
+        above: Math.max(center.y - TARGET_CLEARANCE - contentTop, 0),
+        below: Math.max(contentBottom - center.y - TARGET_CLEARANCE, 0),
+    }
+
+    function getSide(block: keyof typeof MIN_SENSOR_Y): Side {
+        return y >= MIN_SENSOR_Y[block] ? 'above' : 'below'
+    }
+
+    const spacerTop = contentTop + spacerLayout.y
     const guideRange = {
-        top: spacerIndex === 0 ? 0 : spacerTop,
-        bottom: isSpacerLast ? height : spacerTop + spacerLayout.height,
+        top: getSide('instructions') === 'below' ? 0 : spacerTop,
+        bottom:
+            getSide('footer') === 'above'
+                ? height
+                : spacerTop + spacerLayout.height,
     }
 
     function storeSpacerLayout({ nativeEvent }: LayoutChangeEvent): void {
         setSpacerLayout(nativeEvent.layout)
     }
 
-    const spacer = (
-        <View onLayout={storeSpacerLayout} style={styles.spacer}>
-            {sensorPosition ? null : placeholder}
-        </View>
-    )
+    function renderBlocks(side: Side): ReactNode {
+        return (
+            <View style={[styles.shrink, { maxHeight: maxHeights[side] }]}>
+                <ScrollView alwaysBounceVertical={false} style={styles.shrink}>
+                    {getSide('instructions') === side && (
+                        <View style={styles.block}>{instructions}</View>
+                    )}
+                    {getSide('figures') === side && (
+                        <View style={styles.block}>{figures}</View>
+                    )}
+                </ScrollView>
+                {getSide('footer') === side && (
+                    <View style={[styles.block, styles.footer]}>{footer}</View>
+                )}
+            </View>
+        )
+    }
 
     return (
         <View onLayout={onLayout} style={styles.fill}>
             <Screen title={t('pinpoint.title')} actions={headerActions}>
                 <View onLayout={content.onLayout} style={styles.fill}>
-                    <ScrollView
-                        alwaysBounceVertical={false}
-                        style={isSpacerLast && styles.fitContent}
-                        contentContainerStyle={styles.scrollContent}
-                    >
-                        {spacerIndex === 0 && spacer}
-                        <View style={styles.block}>{instructions}</View>
-                        {spacerIndex === 1 && spacer}
-                        <View style={styles.block}>{figures}</View>
-                        {spacerIndex === 2 && spacer}
-                    </ScrollView>
-                    <View style={[styles.block, styles.footer]}>{footer}</View>
-                    {isSpacerLast && spacer}
+                    {renderBlocks('above')}
+                    <View onLayout={storeSpacerLayout} style={styles.spacer}>
+                        {sensorPosition ? null : placeholder}
+                    </View>
+                    {renderBlocks('below')}
                 </View>
             </Screen>
             {sensorPosition && (
                 <Crosshair
                     size={{ width, height }}
-                    center={{
-                        x: sensorPosition.x * width,
-                        y: sensorPosition.y * height,
-                    }}
+                    center={center}
                     guideRange={guideRange}
                     level={level}
                     color={color}
@@ -103,8 +119,7 @@ export function CrosshairScreen({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    fitContent: { flexGrow: 0 },
-    scrollContent: { flexGrow: 1 },
+    shrink: { flexGrow: 0, flexShrink: 1 },
     spacer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
     block: { gap: 10, paddingHorizontal: 16, paddingVertical: 8 },
     footer: { paddingBottom: 16 },

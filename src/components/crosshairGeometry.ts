@@ -5,8 +5,8 @@ import type {
 
 const ARROW_LENGTH = 13
 const ARROW_HALF_WIDTH = 10
-/** The guide lines stop at this distance from the centre. */
-const TARGET_CLEARANCE = 30
+/** The guide lines and the screen's content keep this distance from the centre. */
+export const TARGET_CLEARANCE = 30
 
 export interface VerticalRange {
     top: number
