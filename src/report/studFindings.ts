@@ -14,7 +14,9 @@ export interface StudFinding {
 
 /** Returns `a, b and c`. Hermes has no `Intl.ListFormat`. */
 function formatList(items: string[], t: TFunction): string {
-    if (items.length === 1) return items[0]
+    if (items.length === 1) {
+        return items[0]
+    }
     return t('studs.list', {
         leadingItems: items.slice(0, -1).join(', '),
         lastItem: items[items.length - 1],
@@ -55,8 +57,12 @@ function describeHorizontalRoute(
     studCount: number,
     { t, formatters }: TextLocalization,
 ): string {
-    if (heightCm === null) return t('studs.lineWithoutHeight')
-    if (studCount === 0) return t('studs.lineRoute')
+    if (heightCm === null) {
+        return t('studs.lineWithoutHeight')
+    }
+    if (studCount === 0) {
+        return t('studs.lineRoute')
+    }
     return t('studs.lineCrossing', {
         count: studCount,
         height: formatters.formatLength(heightCm, { isApproximate: true }),

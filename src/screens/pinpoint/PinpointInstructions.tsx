@@ -26,10 +26,12 @@ export function PinpointInstructions({
     useAnnouncement(title)
 
     function getDescription(): string {
-        if (phase === 'center' && isPulsing)
+        if (phase === 'center' && isPulsing) {
             return t('pinpoint.centerWhilePulsing')
-        if (phase === 'center' && !hasCrosshair)
+        }
+        if (phase === 'center' && !hasCrosshair) {
             return t('pinpoint.centerWithoutArrows')
+        }
         return t(`pinpoint.phases.${phase}.description`)
     }
 

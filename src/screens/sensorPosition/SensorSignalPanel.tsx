@@ -22,7 +22,9 @@ export function SensorSignalPanel({ scanner, onZero }: Props): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const { formatMicrotesla } = useFormatters()
-    if (scanner.fault) return <ScanNotice type={scanner.fault} />
+    if (scanner.fault) {
+        return <ScanNotice type={scanner.fault} />
+    }
 
     const { level = 0, changeUt = null } = scanner.readout?.output ?? {}
     return (

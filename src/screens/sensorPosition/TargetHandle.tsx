@@ -34,7 +34,9 @@ export function TargetHandle({ position: { x, y }, onMove }: Props): ReactNode {
 
     function applyAction({ nativeEvent }: AccessibilityActionEvent): void {
         const move = MOVES.find(({ name }) => name === nativeEvent.actionName)
-        if (move) onMove(move.offset)
+        if (move) {
+            onMove(move.offset)
+        }
     }
 
     return (
