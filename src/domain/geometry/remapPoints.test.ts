@@ -103,6 +103,19 @@ describe('remapPoints', () => {
         expect(remapPoint(point, corners).conflict).toBe(expected)
     })
 
+    it('moves a point past the end of a split wall onto its continuation', () => {
+        const [northWest, ...otherCorners] = RECTANGLE
+        const middle = { ...northWest, id: 'middle', xCm: 150 }
+
+        const { point } = remapPoint({ wallIndex: 0, offsetCm: 300 }, [
+            northWest,
+            middle,
+            ...otherCorners,
+        ])
+
+        expect(point).toMatchObject({ xCm: 300, wallLabel: 'north-2' })
+    })
+
     it('reports a point above a lowered ceiling', () => {
         expect(
             remapPoint({ wallIndex: 0, heightCm: 240 }, RECTANGLE, 230),

@@ -14,7 +14,7 @@ import {
     snapToWall,
     type PointLocation,
 } from './pointLocation'
-import { computeWalls, type Wall } from './walls'
+import { computeWallPosition, computeWalls, type Wall } from './walls'
 
 /** A wall that turns further than this relative to the room is on another side of it. */
 const MAX_WALL_ROTATION_DEG = 40
@@ -72,8 +72,7 @@ function createWallMapping(
     return { oldWalls, newWalls, rotationDeg: rotationsDeg.at(0) ?? null }
 }
 
-/** Returns true if the edit reuses the row of `oldWall` for a wall on another side of the room. */
-function hasWallTurned(
+function isOnSameSide(
     oldWall: Wall,
     newWall: Wall,
     { rotationDeg }: WallMapping,
@@ -81,7 +80,7 @@ function hasWallTurned(
     const relativeDeg = normalizeDegrees(
         computeRotationDeg(oldWall, newWall) - (rotationDeg ?? 0),
     )
-    return Math.min(relativeDeg, 360 - relativeDeg) > MAX_WALL_ROTATION_DEG
+    return Math.min(relativeDeg, 360 - relativeDeg) <= MAX_WALL_ROTATION_DEG
 }
 
 /** Retains the distances of `position` from the sides that were west and north before the edit. */
@@ -133,16 +132,27 @@ function remapLocation(
     }
 
     const wall = findSameWall(mapping.newWalls, wallOffset.wall)
-    if (!wall || hasWallTurned(wallOffset.wall, wall, mapping)) {
+    if (!wall || !isOnSameSide(wallOffset.wall, wall, mapping)) {
         const position = transformPosition(point, mapping)
         const location = snapToWall(mapping.newWalls, position, Infinity)
         return { location, conflict: wall ? 'wallTurned' : 'wallRemoved' }
     }
     const { offsetCm } = wallOffset
-    const isOnWall = offsetCm <= wall.lengthCm + POSITION_TOLERANCE_CM
+    if (offsetCm <= wall.lengthCm + POSITION_TOLERANCE_CM) {
+        const location = createWallLocation(
+            wall,
+            Math.min(offsetCm, wall.lengthCm),
+        )
+        return { location, conflict: null }
+    }
+    // A wall that was split continues as another wall on the same side.
+    const sameSideWalls = mapping.newWalls.filter((other) =>
+        isOnSameSide(wallOffset.wall, other, mapping),
+    )
+    const position = computeWallPosition(wall, offsetCm)
     return {
-        location: createWallLocation(wall, Math.min(offsetCm, wall.lengthCm)),
-        conflict: isOnWall ? null : 'wallTooShort',
+        location: snapToWall(sameSideWalls, position, Infinity),
+        conflict: 'wallTooShort',
     }
 }
 
