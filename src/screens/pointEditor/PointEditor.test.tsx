@@ -31,6 +31,14 @@ async function openForm(options?: LaunchOptions) {
     return app
 }
 
+async function saveTappedPoint(databaseWrite = 'ok') {
+    const app = await openForm()
+    await tapPlan(166, 0)
+    await app.setControls({ databaseWrite })
+    await app.pressButton('Save point')
+    return app
+}
+
 async function readPoints(app: RenderedApp, roomId = 'study') {
     return (await getRoom(app.getStorage(), roomId))?.points
 }
@@ -107,13 +115,15 @@ describe('saving a new point', () => {
         ])
     })
 
-    it('returns to Scan and names the point', async () => {
-        const app = await openForm()
-        await tapPlan(166, 0)
-
-        await app.pressButton('Save point')
+    it('returns to Scan', async () => {
+        const app = await saveTappedPoint()
 
         expect(app.getPathname()).toBe('/')
+    })
+
+    it('names the saved point', async () => {
+        await saveTappedPoint()
+
         expect(screen.getByText('Point 1 saved to Study')).toBeOnTheScreen()
     })
 
@@ -130,14 +140,15 @@ describe('saving a new point', () => {
         expect(await readPoints(app)).toHaveLength(1)
     })
 
-    it('shows an error and keeps the input when the write fails', async () => {
-        const app = await openForm()
-        await tapPlan(166, 0)
-        await app.setControls({ databaseWrite: 'fails' })
-
-        await app.pressButton('Save point')
+    it('shows an error when the write fails', async () => {
+        await saveTappedPoint('fails')
 
         expect(screen.getByText(/^Could not save the point/)).toBeOnTheScreen()
+    })
+
+    it('keeps the input when the write fails', async () => {
+        await saveTappedPoint('fails')
+
         expect(screen.getByLabelText('From left corner')).toHaveDisplayValue(
             '166',
         )

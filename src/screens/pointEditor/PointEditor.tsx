@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import {
@@ -54,6 +54,8 @@ export function PointEditor({
     const insets = useSafeAreaInsets()
     const keyboardHeight = useKeyboardState((state) => state.height)
     const coveredHeight = Math.max(keyboardHeight - insets.bottom, 0)
+    const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null)
+    const [isNoteFocused, setIsNoteFocused] = useState(false)
     const evaluation = evaluatePointForm(form, detail, units)
     const { location, positionSource } = evaluation
 
@@ -92,6 +94,13 @@ export function PointEditor({
         )
     }
 
+    /** The keyboard shrinks the panel, which can hide its last field. */
+    function revealFocusedNote(): void {
+        if (isNoteFocused) {
+            scrollViewRef.current?.scrollToEnd()
+        }
+    }
+
     const message = selectMessage()
     return (
         <View onLayout={onLayout} style={styles.fill}>
@@ -127,6 +136,8 @@ export function PointEditor({
                     }
                 >
                     <ScrollView
+                        ref={scrollViewRef}
+                        onLayout={revealFocusedNote}
                         alwaysBounceVertical={false}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={styles.form}
@@ -145,6 +156,7 @@ export function PointEditor({
                             evaluation={evaluation}
                             hasSubmitted={hasSubmitted}
                             onChange={onChange}
+                            onNoteFocusChange={setIsNoteFocused}
                         />
                     </ScrollView>
                     <ActionButton

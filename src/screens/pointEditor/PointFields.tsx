@@ -18,6 +18,7 @@ interface Props {
     /** Syntax errors are hidden before this, because partly typed text such as `9' 1/` has them. */
     readonly hasSubmitted: boolean
     readonly onChange: (form: PointForm) => void
+    readonly onNoteFocusChange: (isFocused: boolean) => void
 }
 
 export function PointFields({
@@ -25,6 +26,7 @@ export function PointFields({
     evaluation,
     hasSubmitted,
     onChange,
+    onNoteFocusChange,
 }: Props): ReactNode {
     const { t } = useTranslation()
     const { formatLength } = useFormatters()
@@ -73,6 +75,12 @@ export function PointFields({
                         : undefined
                 }
                 returnKeyType="done"
+                onFocus={() => {
+                    onNoteFocusChange(true)
+                }}
+                onBlur={() => {
+                    onNoteFocusChange(false)
+                }}
                 onChangeText={(note) => {
                     onChange({ ...form, note })
                 }}
