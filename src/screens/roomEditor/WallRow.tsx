@@ -9,9 +9,9 @@ import type { WallDraft } from './roomDraft'
 import type { FormFields } from './useFormFields'
 import type { DraftEditor } from './useRoomDraft'
 
-/** The widths that `183 1/16 in`, and `92.5°` with the button, need. With large text, the row wraps. */
-const MIN_LENGTH_WIDTH = 150
-const MIN_CORNER_WIDTH = 130
+/** The widths that `183 1/16 in`, and `135.25°` with the button, need. With large text, the row wraps. */
+const MIN_LENGTH_WIDTH = 135
+const MIN_CORNER_WIDTH = 140
 
 /** A keystroke in another field must change none of these, or it renders every row again. */
 interface Props

@@ -58,15 +58,14 @@ export function RoomList({ summaries }: Props): ReactNode {
                                 tone="info"
                                 icon="lock-outline"
                                 text={t('rooms.readOnly')}
-                            >
-                                <ActionButton
-                                    variant="text"
-                                    label={t('premium.locked.action')}
-                                    onPress={() => {
-                                        router.navigate('/paywall')
-                                    }}
-                                />
-                            </InlineMessage>
+                            />
+                            <ActionButton
+                                variant="text"
+                                label={t('premium.locked.action')}
+                                onPress={() => {
+                                    router.navigate('/paywall')
+                                }}
+                            />
                         </View>
                     )
                 }
@@ -84,5 +83,5 @@ export function RoomList({ summaries }: Props): ReactNode {
 const styles = StyleSheet.create({
     // The bottom padding lets the last row scroll above the floating button.
     content: { gap: 2, paddingBottom: 88 },
-    banner: { paddingHorizontal: 16, paddingBottom: 12 },
+    banner: { paddingHorizontal: 16, paddingBottom: 4, gap: 4 },
 })
