@@ -79,12 +79,12 @@ describe('traceOutline', () => {
         expect(getRoundedLengthsCm(corners)).toEqual([400, 300, 500])
     })
 
-    it('preserves every length when it absorbs a gap', async () => {
+    it('preserves every length when it absorbs a gap', () => {
         const errorsArbitrary = fc.array(fc.integer({ min: -2, max: 2 }), {
             minLength: 6,
             maxLength: 6,
         })
-        await fc.assert(
+        fc.assert(
             fc.property(errorsArbitrary, (errorsCm) => {
                 const lengthsCm = getRoundedLengthsCm(L_SHAPE).map(
                     (lengthCm, index) => lengthCm + errorsCm[index],
@@ -122,8 +122,8 @@ describe('measureOutline', () => {
         },
     )
 
-    it('is inverted by traceOutline, up to a translation', async () => {
-        await fc.assert(
+    it('is inverted by traceOutline, up to a translation', () => {
+        fc.assert(
             fc.property(roomCornersArbitrary, (corners) => {
                 const expected = corners.map(({ xCm, yCm }) => ({
                     xCm: expect.closeTo(xCm - corners[0].xCm),

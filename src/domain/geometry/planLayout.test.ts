@@ -101,8 +101,8 @@ describe('dimension labels', () => {
         ).toBe('North · ≈\u00a0400\u00a0cm')
     })
 
-    it('never overlap each other', async () => {
-        await fc.assert(
+    it('never overlap each other', () => {
+        fc.assert(
             fc.property(roomCornersArbitrary, (corners) => {
                 const lines = createLayout(corners).labels.map(createCenterLine)
                 const distances = cross(lines, lines, (line, other) =>
@@ -115,8 +115,8 @@ describe('dimension labels', () => {
         )
     })
 
-    it('never overlap a marker', async () => {
-        await fc.assert(
+    it('never overlap a marker', () => {
+        fc.assert(
             fc.property(roomCornersArbitrary, (corners) => {
                 const points = computeWalls(corners).map((wall) => ({
                     wallIndex: wall.index,
@@ -138,8 +138,8 @@ describe('dimension labels', () => {
         )
     })
 
-    it('are never upside down', async () => {
-        await fc.assert(
+    it('are never upside down', () => {
+        fc.assert(
             fc.property(roomCornersArbitrary, (corners) => {
                 const rotationsDeg = createLayout(corners).labels.map(
                     ({ rotationDeg }) => Math.abs(rotationDeg),

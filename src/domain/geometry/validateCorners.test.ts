@@ -120,8 +120,8 @@ describe('validateCorners', () => {
         expect(validateCorners(corners)).toBeNull()
     })
 
-    it('accepts every star-shaped polygon', async () => {
-        await fc.assert(
+    it('accepts every star-shaped polygon', () => {
+        fc.assert(
             fc.property(roomCornersArbitrary, (corners) => {
                 expect(validateCorners(corners)).toBeNull()
             }),
@@ -129,8 +129,8 @@ describe('validateCorners', () => {
         )
     })
 
-    it('rejects every convex polygon with two adjacent corners swapped', async () => {
-        await fc.assert(
+    it('rejects every convex polygon with two adjacent corners swapped', () => {
+        fc.assert(
             fc.property(
                 fc.integer({ min: 4, max: 30 }),
                 fc.nat(),
@@ -146,13 +146,13 @@ describe('validateCorners', () => {
         )
     })
 
-    it('agrees with Flatten.js on polygons on a coarse grid', async () => {
+    it('agrees with Flatten.js on polygons on a coarse grid', () => {
         const coordinateArbitrary = fc.nat(4).map((index) => index * 100)
         const polygonArbitrary = fc.uniqueArray(
             fc.tuple(coordinateArbitrary, coordinateArbitrary),
             { minLength: 3, maxLength: 7, selector: String },
         )
-        await fc.assert(
+        fc.assert(
             fc.property(polygonArbitrary, (coordinates) => {
                 const error = validateCorners(
                     createCornerFixtures(...coordinates),

@@ -53,8 +53,8 @@ describe('computeWalls', () => {
         })
     })
 
-    it('returns the same labels and left corners for either winding', async () => {
-        await fc.assert(
+    it('returns the same labels and left corners for either winding', () => {
+        fc.assert(
             fc.property(roomCornersArbitrary, (corners) => {
                 expect(getLeftCornersByLabel(reverseWinding(corners))).toEqual(
                     getLeftCornersByLabel(corners),
@@ -75,8 +75,8 @@ describe('computeWallOffsetCm', () => {
         expect(computeWallOffsetCm(northWall, { xCm, yCm: 0 })).toBe(expected)
     })
 
-    it('inverts computeWallPosition', async () => {
-        await fc.assert(
+    it('inverts computeWallPosition', () => {
+        fc.assert(
             fc.property(
                 roomCornersArbitrary,
                 fc.nat(100),

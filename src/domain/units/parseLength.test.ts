@@ -113,8 +113,8 @@ describe('parseLength', () => {
         ['in', 0.08],
     ] as const)(
         'inverts formatLengthNumber in %s to within %d cm',
-        async (units, toleranceCm) => {
-            await fc.assert(
+        (units, toleranceCm) => {
+            fc.assert(
                 fc.property(fc.nat(5_000_000), (value) => {
                     const lengthCm = value / 999
                     const parsed = parseLength(
@@ -131,11 +131,11 @@ describe('parseLength', () => {
         },
     )
 
-    it('returns an error or a non-negative length for any text', async () => {
+    it('returns an error or a non-negative length for any text', () => {
         const characterArbitrary = fc.constantFrom(
             ...'0123 .,/-\'"½mcft'.split(''),
         )
-        await fc.assert(
+        fc.assert(
             fc.property(fc.string({ unit: characterArbitrary }), (text) => {
                 expect(
                     parseLength(text, 'cm').lengthCm ?? 0,

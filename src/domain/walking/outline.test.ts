@@ -126,13 +126,13 @@ describe('alignCorners', () => {
 })
 
 describe('any walk', () => {
-    it('gives finite corners', async () => {
+    it('gives finite corners', () => {
         const wall = fc.record({
             bearingDeg: fc.integer({ min: 0, max: 359 }),
             lengthCm: fc.integer({ min: 30, max: 5000 }),
         })
 
-        await fc.assert(
+        fc.assert(
             fc.property(
                 fc.array(wall, { minLength: 3 }),
                 fc.boolean(),
