@@ -135,4 +135,5 @@ export default defineConfig(
     },
     { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
     prettier,
+    { rules: { curly: 'error' } },
 )
