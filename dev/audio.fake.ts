@@ -4,9 +4,10 @@ import type {
     TonePlayer,
 } from '../src/services/audio'
 import { createControl, type Control } from './control'
+import { applyFault } from './faults'
 
 interface FakeAudio extends AudioService {
-    readonly controls: { audioPlayback: Control<'works' | 'fails'> }
+    readonly controls: { audioPlayback: Control<'ok' | 'fails'> }
     /** The beeps that played, with the `Date.now()` of each request. */
     readonly beeps: { pitchHz: number; requestedAtMs: number }[]
     readonly cues: FeedbackCue[]
@@ -15,27 +16,21 @@ interface FakeAudio extends AudioService {
 
 /** Records each tone. With `output`, it also plays them there, so that a browser is audible. */
 export function createFakeAudio(output?: AudioService): FakeAudio {
-    const audioPlayback = createControl(['works', 'fails'])
+    const audioPlayback = createControl(['ok', 'fails'])
     const beeps: FakeAudio['beeps'] = []
     const cues: FeedbackCue[] = []
     const openPlayers = new Set<TonePlayer>()
-
-    function assertPlaybackWorks(): void {
-        if (audioPlayback.getValue() === 'fails') {
-            throw new Error('audioPlayback is set to fails')
-        }
-    }
 
     function createTonePlayer(): TonePlayer {
         const outputPlayer = output?.createTonePlayer()
         const player: TonePlayer = {
             playBeep: async (pitchHz) => {
-                assertPlaybackWorks()
+                await applyFault(audioPlayback)
                 beeps.push({ pitchHz, requestedAtMs: Date.now() })
                 await outputPlayer?.playBeep(pitchHz)
             },
             playCue: async (cue) => {
-                assertPlaybackWorks()
+                await applyFault(audioPlayback)
                 cues.push(cue)
                 await outputPlayer?.playCue(cue)
             },

@@ -12,7 +12,7 @@ import { createControl, type Control } from './control'
 const TRIAL_DAY_COUNT = 7
 
 const STORE_RESPONSES = [
-    'success',
+    'ok',
     'unreachable',
     'refused',
     'cancelled',

@@ -8,23 +8,26 @@ export function createFaultControl(): FaultControl {
     return createControl(['ok', 'fails', 'slow'])
 }
 
-function waitForChange(
-    control: FaultControl,
-    timeoutMs: number,
-): Promise<void> {
+function waitForChange(control: Control, timeoutMs: number): Promise<void> {
     return new Promise((resolve) => {
-        const finish = (): void => {
+        const stopWaiting = (): void => {
             clearTimeout(timer)
             unsubscribe()
             resolve()
         }
-        const timer = setTimeout(finish, timeoutMs)
-        const unsubscribe = control.subscribe(finish)
+        const timer = setTimeout(stopWaiting, timeoutMs)
+        const unsubscribe = control.subscribe(stopWaiting)
     })
 }
 
-/** Rejects if `control` is `fails`. If it is `slow`, first waits 10 s or until it changes. */
-export async function applyFault(control: FaultControl): Promise<void> {
+/**
+ * Applies the fault that `control` selects: `fails` rejects, `hangs` never settles, and `slow` waits
+ * for 10 s or until the value changes. Any other value resolves.
+ */
+export async function applyFault(control: Control): Promise<void> {
+    if (control.getValue() === 'hangs') {
+        await new Promise(() => undefined)
+    }
     if (control.getValue() === 'slow') {
         await waitForChange(control, SLOW_DELAY_MS)
     }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array'
 import { strFromU8, strToU8 } from 'fflate'
 import type { AppDirectory, FileService } from '../src/services/files'
 import { applyFault, createFaultControl, type FaultControl } from './faults'
@@ -29,9 +30,7 @@ const memoryBackend: FileBackend = {
 }
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-    const bytes = new Uint8Array(
-        chunks.reduce((sum, chunk) => sum + chunk.length, 0),
-    )
+    const bytes = new Uint8Array(sum(chunks, (chunk) => chunk.length))
     let offset = 0
     for (const chunk of chunks) {
         bytes.set(chunk, offset)

@@ -3,12 +3,12 @@ import { createControl, type Control } from './control'
 
 interface FakeKeepAwake extends KeepAwakeService {
     /** `throws` makes a scanning screen fail, which shows the error boundary. */
-    readonly controls: { wakeLock: Control<'works' | 'throws'> }
+    readonly controls: { wakeLock: Control<'ok' | 'throws'> }
     getLockCount(): number
 }
 
 export function createFakeKeepAwake(): FakeKeepAwake {
-    const wakeLock = createControl(['works', 'throws'])
+    const wakeLock = createControl(['ok', 'throws'])
     let lockCount = 0
 
     return {

@@ -16,7 +16,7 @@ export interface LaunchOptions {
     isFirstLaunch?: boolean
     settings?: Partial<Settings>
     calibration?: Partial<Calibration> | null
-    /** The cached entitlement. The `subscription` control is what the store answers. */
+    /** The cached entitlement. The `subscription` control sets the store's response. */
     entitlement?: Entitlement
     rooms?: RoomDetail[]
     controls?: Record<string, string>

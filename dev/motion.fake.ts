@@ -2,6 +2,7 @@ import type { Sample } from '../src/domain/signal/sample'
 import type { MotionService } from '../src/services/motion'
 import type { Unsubscribe } from '../src/services/subscription'
 import { type Control, createControl } from './control'
+import { applyFault } from './faults'
 import type { FakeMagnetometer } from './magnetometer.fake'
 import type { WallSimulator } from './simulator/wallSimulator'
 import {
@@ -35,9 +36,7 @@ export interface FakeMotion extends MotionService {
     readonly controls: {
         walkScenario: Control<WalkScenarioName>
         accelerometer: Control<'available' | 'missing' | 'stalled'>
-        pedometer: Control<
-            'immediate' | 'late' | 'silent' | 'denied' | 'failing'
-        >
+        pedometer: Control<'immediate' | 'late' | 'silent' | 'denied' | 'fails'>
     }
 }
 
@@ -76,7 +75,7 @@ export function createFakeMotion(magnetometer: FakeMagnetometer): FakeMotion {
             'late',
             'silent',
             'denied',
-            'failing',
+            'fails',
         ]),
     }
 
@@ -110,10 +109,10 @@ export function createFakeMotion(magnetometer: FakeMagnetometer): FakeMotion {
                 magnetometer.overrideStream(null)
             }
         },
-        requestPedometerAccess: () =>
-            controls.pedometer.getValue() === 'failing'
-                ? Promise.reject(new Error('Simulated pedometer failure'))
-                : Promise.resolve(controls.pedometer.getValue() !== 'denied'),
+        requestPedometerAccess: async () => {
+            await applyFault(controls.pedometer)
+            return controls.pedometer.getValue() !== 'denied'
+        },
         subscribeToStepCount: (listener) => {
             const walk = createWalk()
             return subscribeToClock((elapsedMs) => {

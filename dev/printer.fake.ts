@@ -1,6 +1,7 @@
 import type { FileService } from '../src/services/files'
 import type { PaperSize, PrinterService } from '../src/services/printer'
 import { createControl, type Control } from './control'
+import { applyFault } from './faults'
 
 interface PrintJob {
     html: string
@@ -27,12 +28,7 @@ export function createFakePrinter(
         jobs,
         printPdf: async (html, paperSize) => {
             const jobCount = jobs.push({ html, paperSize })
-            if (printerResponse.getValue() === 'fails') {
-                throw new Error('Injected printer failure')
-            }
-            if (printerResponse.getValue() === 'hangs') {
-                return new Promise<never>(() => undefined)
-            }
+            await applyFault(printerResponse)
             const content = await renderPdf({ html, paperSize })
             return files.writeFile(
                 'temporary',

@@ -1,5 +1,6 @@
 import type { SharedFile, SharingService } from '../src/services/sharing'
 import { createControl, type Control } from './control'
+import { applyFault } from './faults'
 import type { FakeFiles } from './files.fake'
 
 export interface ExportedFile extends SharedFile {
@@ -9,7 +10,7 @@ export interface ExportedFile extends SharedFile {
 /** The receiver of exported files and the source of picked files. */
 interface SharingBackend {
     exportFile(file: ExportedFile): void
-    pickFile(): Promise<Uint8Array | null>
+    importFile(): Promise<Uint8Array | null>
 }
 
 export interface FakeSharing extends SharingService {
@@ -30,17 +31,16 @@ export function createFakeSharing(
     let pickedBytes: Uint8Array | null = null
 
     /** Resolves to false if the user cancels the dialog. */
-    function showDialog(): Promise<boolean> {
-        return sharingResult.getValue() === 'fails'
-            ? Promise.reject(new Error('Injected system dialog failure'))
-            : Promise.resolve(sharingResult.getValue() === 'ok')
+    async function simulateDialog(): Promise<boolean> {
+        await applyFault(sharingResult)
+        return sharingResult.getValue() === 'ok'
     }
 
     async function exportFile(
         file: SharedFile,
         log: ExportedFile[],
     ): Promise<'saved' | 'cancelled'> {
-        if (!(await showDialog())) {
+        if (!(await simulateDialog())) {
             return 'cancelled'
         }
         const exportedFile = { ...file, bytes: files.getBytes(file.uri) }
@@ -62,10 +62,10 @@ export function createFakeSharing(
         },
         saveFile: (file) => exportFile(file, savedFiles),
         pickZipFile: async () => {
-            if (!(await showDialog())) {
+            if (!(await simulateDialog())) {
                 return null
             }
-            const bytes = backend ? await backend.pickFile() : pickedBytes
+            const bytes = backend ? await backend.importFile() : pickedBytes
             return bytes && files.writeFile('temporary', 'picked.zip', bytes)
         },
     }

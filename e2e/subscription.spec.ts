@@ -29,7 +29,7 @@ test('a refused purchase can be repeated', async ({
     await pressButton('Subscribe')
     await page.getByText('The store refused the request').waitFor()
 
-    await setControls({ storeResponse: 'success' })
+    await setControls({ storeResponse: 'ok' })
     await pressButton('Subscribe')
 
     await expect(page.getByText('Premium, monthly')).toBeVisible()

@@ -12,7 +12,7 @@ function downloadFile({ uri, fileName }: ExportedFile): void {
     link.click()
 }
 
-async function pickFile(): Promise<Uint8Array | null> {
+async function uploadFile(): Promise<Uint8Array | null> {
     const input = document.createElement('input')
     input.type = 'file'
     input.accept = '.zip'
@@ -27,5 +27,8 @@ async function pickFile(): Promise<Uint8Array | null> {
 
 /** Shares and saves by downloading, and picks through a file input. */
 export function createBrowserSharing(files: FakeFiles): FakeSharing {
-    return createFakeSharing(files, { exportFile: downloadFile, pickFile })
+    return createFakeSharing(files, {
+        exportFile: downloadFile,
+        importFile: uploadFile,
+    })
 }

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from 'react-native-paper'
@@ -10,6 +11,9 @@ import { seedDemoRooms } from '../demo/seedRooms'
 import { getControls, type DevServices } from '../devServices'
 import { ControlChips } from './ControlChips'
 import { RecordingPicker } from './RecordingPicker'
+
+/** These controls are listed first. */
+const PRIMARY_CONTROL_NAMES = ['sensorScenario', 'subscription']
 
 const addDemoRooms: AppThunk<Promise<void>> = async (
     dispatch,
@@ -30,9 +34,10 @@ export function DevPanel({ services }: Props): ReactNode {
     const insets = useSafeAreaInsets()
     const dispatch = useAppDispatch()
     const [isOpen, setIsOpen] = useState(false)
-    const controls = [...getControls(services)]
-    const isPrimary = ([name]: [string, unknown]): boolean =>
-        name === 'sensorScenario' || name === 'subscription'
+    const controls = sort(
+        getControls(services),
+        ([name]) => !PRIMARY_CONTROL_NAMES.includes(name),
+    )
 
     return (
         <View
@@ -65,10 +70,7 @@ export function DevPanel({ services }: Props): ReactNode {
                     {'controls' in services.magnetometer && (
                         <RecordingPicker magnetometer={services.magnetometer} />
                     )}
-                    {[
-                        ...controls.filter(isPrimary),
-                        ...controls.filter((entry) => !isPrimary(entry)),
-                    ].map(([name, control]) => (
+                    {controls.map(([name, control]) => (
                         <ControlChips
                             key={name}
                             name={name}
