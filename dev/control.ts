@@ -1,5 +1,5 @@
 import { createNanoEvents } from 'nanoevents'
-import type { Unsubscribe } from '../src/services/subscription'
+import type { Unsubscribe } from '../src/services/unsubscribe'
 
 /** A switch on a fake, which the dev panel, the tests and the screenshots all operate. */
 export interface Control<Option extends string = string> {

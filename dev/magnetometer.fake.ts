@@ -2,7 +2,7 @@ import type { Sample } from '../src/domain/signal/sample'
 import { ZERO_VECTOR } from '../src/domain/signal/vector'
 import { VIBRATION_DURATIONS_MS } from '../src/services/haptics'
 import type { MagnetometerService } from '../src/services/magnetometer'
-import type { Unsubscribe } from '../src/services/subscription'
+import type { Unsubscribe } from '../src/services/unsubscribe'
 import { createControl, type Control } from './control'
 import type { FakeHaptics } from './haptics.fake'
 import {

@@ -1,6 +1,6 @@
 import type { Sample } from '../src/domain/signal/sample'
 import type { MotionService } from '../src/services/motion'
-import type { Unsubscribe } from '../src/services/subscription'
+import type { Unsubscribe } from '../src/services/unsubscribe'
 import { type Control, createControl } from './control'
 import { applyFault } from './faults'
 import type { FakeMagnetometer } from './magnetometer.fake'

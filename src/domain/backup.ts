@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { MAX_ROOM_COUNT } from './room'
-import { parseOrThrow, timestampSchema } from './roomSchema'
-import { assertWithinLimit } from './storageError'
+import { timestampSchema } from './roomSchema'
+import { assertWithinLimit, parseOrThrow } from './storageError'
 
 const BACKUP_FORMAT = 'wallgauss-backup'
 const BACKUP_VERSION = 1

@@ -53,7 +53,6 @@ export interface ScanPoint extends PlanPosition, CapturedReading {
     wallLabel: string | null
     /** The corner at which the point's wall starts; null for a point on the floor. */
     wallStartCornerId: string | null
-    /** Only a `typed` position is a measurement. The others are displayed as approximate. */
     positionSource: 'typed' | 'tapped' | 'camera'
     note: string
     /** A file name relative to the snapshot directory. */
@@ -120,6 +119,11 @@ export type PointChanges = Partial<
         | 'note'
     >
 >
+
+/** Only a `typed` position is a measurement. */
+export function isPositionApproximate(point: ScanPoint): boolean {
+    return point.positionSource !== 'typed'
+}
 
 /** Returns the distinct `snapshotUri` values of `points`. */
 export function listSnapshotNames(points: readonly ScanPoint[]): string[] {

@@ -14,8 +14,7 @@ import {
     type ScanPoint,
     type StoredRoom,
 } from './room'
-import { scanModeSchema } from './settings'
-import { StorageError, type StorageErrorCode } from './storageError'
+import { fractionSchema, scanModeSchema } from './settings'
 
 // These bounds are far wider than the editor's. They only exclude rooms that cannot be drawn.
 const MIN_STORED_WALL_LENGTH_CM = 1
@@ -26,7 +25,6 @@ const coordinateSchema = z
     .min(-MAX_STORED_LENGTH_CM)
     .max(MAX_STORED_LENGTH_CM)
 const identifierSchema = z.string().regex(/^[\w.:-]{1,64}$/)
-const fractionSchema = z.number().min(0).max(1)
 
 /** The format of `Date.toISOString`, whose lexical order is chronological. */
 export const timestampSchema = z.iso.datetime({ precision: 3 })
@@ -148,16 +146,3 @@ export const storedRoomSchema: z.ZodType<StoredRoom> = z
         hasIncreasingPointNumbers,
         'pointNumber must increase and be <= lastPointNumber',
     )
-
-/** Returns `value` as parsed by `schema`, or throws a `StorageError` with `code`. */
-export function parseOrThrow<Value>(
-    schema: z.ZodType<Value>,
-    value: unknown,
-    code: StorageErrorCode = 'invalidData',
-): Value {
-    const result = schema.safeParse(value)
-    if (!result.success) {
-        throw new StorageError(code, z.prettifyError(result.error))
-    }
-    return result.data
-}

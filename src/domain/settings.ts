@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 export const scanModeSchema = z.enum(['metal', 'wire'])
-const fractionSchema = z.number().min(0).max(1)
+export const fractionSchema = z.number().min(0).max(1)
 
 export const settingsSchema = z.object({
     soundOn: z.boolean(),

@@ -1,12 +1,9 @@
+import type { CanvasSize } from './geometry/canvasLayout'
+
 export const MAX_SNAPSHOT_SIZE_PX = 1600
 
-interface Size {
-    width: number
-    height: number
-}
-
 /** Returns the largest size with the aspect ratio of `size` that fits in `bounds`. */
-export function fitSize(size: Size, bounds: Size): Size {
+export function fitSize(size: CanvasSize, bounds: CanvasSize): CanvasSize {
     const scale = Math.min(
         bounds.width / size.width,
         bounds.height / size.height,
@@ -19,9 +16,9 @@ export function fitSize(size: Size, bounds: Size): Size {
  * iOS has already cropped its photo to them; Android has not.
  */
 export function computePreviewCrop(
-    photoSize: Size,
-    previewSize: Size,
-): Size & { originX: number; originY: number } {
+    photoSize: CanvasSize,
+    previewSize: CanvasSize,
+): CanvasSize & { originX: number; originY: number } {
     const visibleSize = fitSize(previewSize, photoSize)
     const width = Math.round(visibleSize.width)
     const height = Math.round(visibleSize.height)
@@ -37,7 +34,10 @@ export function computePreviewCrop(
  * Returns true if the photo is rotated by 90° relative to the preview, as on an Android phone held
  * sideways. A landscape photo with the preview's own aspect ratio is iOS's crop of a wide preview.
  */
-export function isPhotoSideways(photoSize: Size, previewSize: Size): boolean {
+export function isPhotoSideways(
+    photoSize: CanvasSize,
+    previewSize: CanvasSize,
+): boolean {
     const photoRatio = photoSize.width / photoSize.height
     return (
         photoRatio > 1 &&

@@ -1,3 +1,5 @@
+import { z } from 'zod'
+
 export const STORAGE_ERROR_CODES = [
     'roomNotFound',
     'pointNotFound',
@@ -54,4 +56,17 @@ export function assertWithinLimit(
             `${code}: value must be <= ${limit}, got ${value}`,
         )
     }
+}
+
+/** Returns `value` as parsed by `schema`, or throws a `StorageError` with `code`. */
+export function parseOrThrow<Value>(
+    schema: z.ZodType<Value>,
+    value: unknown,
+    code: StorageErrorCode = 'invalidData',
+): Value {
+    const result = schema.safeParse(value)
+    if (!result.success) {
+        throw new StorageError(code, z.prettifyError(result.error))
+    }
+    return result.data
 }

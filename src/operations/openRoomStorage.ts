@@ -3,12 +3,13 @@ import { openDatabase } from '../db/openDatabase'
 import { runTransaction, type DatabaseTask } from '../db/transaction'
 import type { DatabaseService } from '../services/database'
 import type { FileService } from '../services/files'
+import type { SystemService } from '../services/system'
 import { deleteOrphanSnapshots, ignoreCleanupFailure } from './snapshots'
 
 export interface StorageServices {
     database: DatabaseService
     files: FileService
-    system: { createId(): string }
+    system: Pick<SystemService, 'createId'>
 }
 
 /**
@@ -47,7 +48,7 @@ export async function openRoomStorage({
 
     return {
         files,
-        createId: () => system.createId(),
+        createId: system.createId,
         createSnapshotName: () => `${system.createId()}.jpg`,
         runExclusive: (task) => enqueue(() => task(connection)),
         runTransaction: (task) =>

@@ -16,8 +16,12 @@ import {
     type PointChanges,
     type ScanPoint,
 } from '../domain/room'
-import { parseOrThrow, scanPointSchema } from '../domain/roomSchema'
-import { assertWithinLimit, StorageError } from '../domain/storageError'
+import { scanPointSchema } from '../domain/roomSchema'
+import {
+    assertWithinLimit,
+    parseOrThrow,
+    StorageError,
+} from '../domain/storageError'
 import type { DatabaseConnection } from '../services/database'
 import type { RoomStorage } from './openRoomStorage'
 import { recordRoomChange } from './rooms'

@@ -21,12 +21,12 @@ import {
     type RoomSummary,
     type ScanPoint,
 } from '../domain/room'
+import { roomNameSchema, storedRoomSchema } from '../domain/roomSchema'
 import {
+    assertWithinLimit,
     parseOrThrow,
-    roomNameSchema,
-    storedRoomSchema,
-} from '../domain/roomSchema'
-import { assertWithinLimit, StorageError } from '../domain/storageError'
+    StorageError,
+} from '../domain/storageError'
 import type { DatabaseConnection } from '../services/database'
 import type { RoomStorage } from './openRoomStorage'
 import { deleteOrphanSnapshots } from './snapshots'

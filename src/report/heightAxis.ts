@@ -1,6 +1,7 @@
 import { sort } from 'd3-array'
 import { LABEL_FONT_SIZE } from '../domain/geometry/dimensionLayout'
 import type { ElevationLayout } from '../domain/geometry/elevationLayout'
+import { isPositionApproximate } from '../domain/room'
 import { drawLabel } from './drawing'
 import { html, type Markup } from './html'
 import type { Localization } from './localization'
@@ -31,7 +32,7 @@ export function drawHeightAxis(
                 .some(
                     (point) =>
                         point.heightCm !== heightCm ||
-                        point.positionSource !== 'typed',
+                        isPositionApproximate(point),
                 )
             const value = formatters.formatLengthValue(heightCm, {
                 isApproximate,

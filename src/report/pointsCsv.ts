@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format'
 import { unparse } from 'papaparse'
-import { computeBoundingBox } from '../domain/geometry/plan'
+import { computeFloorOffset } from '../domain/geometry/floorOffset'
 import { findWallOffset } from '../domain/geometry/pointLocation'
 import { computeWalls } from '../domain/geometry/walls'
 import type { RoomDetail, ScanPoint } from '../domain/room'
@@ -41,8 +41,6 @@ function createColumns(
 ): Column[] {
     const { t, formatters } = localization
     const walls = computeWalls(corners)
-    const { minXCm, minYCm } = computeBoundingBox(corners)
-
     return [
         [t('report.columns.number'), (point) => point.pointNumber],
         [
@@ -61,12 +59,12 @@ function createColumns(
         ),
         createLengthColumn(
             t('report.csv.planX'),
-            (point) => point.xCm - minXCm,
+            (point) => computeFloorOffset(corners, point).fromWestCm,
             localization,
         ),
         createLengthColumn(
             t('report.csv.planY'),
-            (point) => point.yCm - minYCm,
+            (point) => computeFloorOffset(corners, point).fromNorthCm,
             localization,
         ),
         [

@@ -1,7 +1,11 @@
 import { rollup } from 'd3-array'
 import { findWallOffset } from '../domain/geometry/pointLocation'
 import { computeWalls, type Wall } from '../domain/geometry/walls'
-import type { RoomDetail, ScanPoint } from '../domain/room'
+import {
+    isPositionApproximate,
+    type RoomDetail,
+    type ScanPoint,
+} from '../domain/room'
 import type { ScanMode } from '../domain/settings'
 import { getBand, type Band } from '../domain/signal/strength'
 import { BOLT_BADGE, ICON_SIZE_PX, renderLabelledIcon } from './drawing'
@@ -39,7 +43,7 @@ function createPointRow(
 ): Block {
     const wallOffset = findWallOffset(walls, point)
     const band = getBand(point.strength)
-    const isApproximate = point.positionSource !== 'typed'
+    const isApproximate = isPositionApproximate(point)
     const formatDistance = (distanceCm: number | null): string =>
         distanceCm === null
             ? '–'

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array'
 import type { TFunction } from 'i18next'
 import type { CautionZone, StudEstimate } from '../domain/geometry/studs'
+import { isPositionApproximate } from '../domain/room'
 import type { Localization } from './localization'
 
 type TextLocalization = Pick<Localization, 't' | 'formatters'>
@@ -75,7 +76,7 @@ function describeCautionZone(
     localization: TextLocalization,
 ): StudFinding {
     const { t, formatters } = localization
-    const isApproximate = point.positionSource !== 'typed'
+    const isApproximate = isPositionApproximate(point)
     const sentences: string[] = [
         t('studs.linePosition', {
             offset: formatters.formatLength(offsetCm, { isApproximate }),

@@ -1,10 +1,10 @@
+import type { CanvasRect } from '../domain/geometry/canvasLayout'
 import {
     computeElevationLayout,
     type ElevationLayout,
 } from '../domain/geometry/elevationLayout'
 import { estimateStuds, type StudEstimate } from '../domain/geometry/studs'
 import { computeWalls, type Wall } from '../domain/geometry/walls'
-import type { CanvasRect } from '../domain/geometry/canvasLayout'
 import type { RoomDetail } from '../domain/room'
 import {
     BOLT_BADGE,

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 /** iOS reports `inactive` while a system sheet or prompt covers the app. */
 export type AppState = 'active' | 'inactive' | 'background'

@@ -1,5 +1,5 @@
 import type { Entitlement, PlanId } from '../domain/entitlement'
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 export interface TrialPeriod {
     unit: 'days' | 'months'

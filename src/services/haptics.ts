@@ -3,7 +3,7 @@ import type { FeedbackCue } from './audio'
 export type HapticPattern = 'pulse' | FeedbackCue
 
 /** The length of each pattern on Android. */
-export const VIBRATION_DURATIONS_MS = {
+export const VIBRATION_DURATIONS_MS: Record<HapticPattern, number> = {
     pulse: 43,
     peak: 180,
     warning: 220,

@@ -1,5 +1,5 @@
 import type { Sample } from '../domain/signal/sample'
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 export const GRAVITY_MS2 = 9.80665
 

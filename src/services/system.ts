@@ -1,5 +1,5 @@
 import type { Units } from '../domain/settings'
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 export interface DeviceLocale {
     languageCode: string | null

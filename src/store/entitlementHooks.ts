@@ -3,7 +3,7 @@ import {
     getSubscriptionStatus,
     type SubscriptionStatus,
 } from '../domain/entitlement'
-import type { Unsubscribe } from '../services/subscription'
+import type { Unsubscribe } from '../services/unsubscribe'
 import { useAppSelector } from './hooks'
 
 const CLOCK_POLL_INTERVAL_MS = 5000

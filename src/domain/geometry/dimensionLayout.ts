@@ -68,14 +68,14 @@ export function computeDimensionLabels({
     const { pixelsPerCm } = projection
     const markerIndex = createSpatialIndex(markers)
     const labelIndex = createSpatialIndex<CanvasPosition>([])
-    const project = (position: PlanPosition): CanvasPosition =>
+    const projectToCanvas = (position: PlanPosition): CanvasPosition =>
         projectPosition(projection, position)
 
     function isUnoccupied(
         position: PlanPosition,
         nearbyWalls: readonly Wall<PlanPosition>[],
     ): boolean {
-        const { x, y } = project(position)
+        const { x, y } = projectToCanvas(position)
         return (
             Math.min(x, y, size.width - x, size.height - y) >= 0 &&
             !markerIndex.find(x, y, MARKER_CLEARANCE) &&
@@ -125,9 +125,11 @@ export function computeDimensionLabels({
             )
             if (hasSpace) {
                 labelIndex.addAll(
-                    glyphFractions.map(computeTextPosition).map(project),
+                    glyphFractions
+                        .map(computeTextPosition)
+                        .map(projectToCanvas),
                 )
-                return project(computeTextPosition(0.5))
+                return projectToCanvas(computeTextPosition(0.5))
             }
         }
         return null

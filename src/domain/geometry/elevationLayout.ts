@@ -1,14 +1,12 @@
-import { max, range } from 'd3-array'
+import { max } from 'd3-array'
 import { clampValue } from '../clampValue'
 import type { RoomDetail, ScanPoint } from '../room'
-import {
-    estimateTextWidth,
-    type CanvasPosition,
-    type CanvasRect,
-} from './canvasLayout'
+import type { CanvasPosition, CanvasRect } from './canvasLayout'
 import { LABEL_FONT_SIZE } from './dimensionLayout'
 import { computeMarkers, type Marker } from './markerLayout'
+import { listWallPoints } from './pointLocation'
 import { STUD_WIDTH_CM, type StudEstimate } from './studs'
+import { arrangeTicks, listTickCandidates, type Tick } from './tickLayout'
 import { computeWallOffsetCm, type Wall } from './walls'
 
 const DEFAULT_WALL_HEIGHT_CM = 250
@@ -17,11 +15,6 @@ const FRAME_PADDING = 22
 /** Very long and very short walls are stretched to this extent, so that their markers stay apart. */
 const MIN_FRAME_EXTENT = 120
 const MIN_STUD_WIDTH = 5
-/** The distance from the floor to the first row of tick texts, which exceeds a marker's radius. */
-const TICK_TEXT_OFFSET = 23
-const TICK_ROW_HEIGHT = 15
-const TICK_ROW_COUNT = 2
-const TICK_TEXT_GAP = 6
 const UNKNOWN_HEIGHT_ROW_HEIGHT = 40
 
 interface ElevationOptions {
@@ -33,11 +26,6 @@ interface ElevationOptions {
         lengthCm: number,
         options: { isApproximate: boolean },
     ) => string
-}
-
-/** A distance from the left corner. `text` is centred on `x`, `y`. */
-interface Tick extends CanvasPosition {
-    text: string
 }
 
 export interface ElevationLayout {
@@ -56,11 +44,6 @@ export interface ElevationLayout {
     markers: Marker[]
     /** The strip that holds the points without a height. Its caption starts at `caption`. */
     unknownHeightRow: (CanvasRect & { caption: CanvasPosition }) | null
-}
-
-interface TickCandidate {
-    offsetCm: number
-    isApproximate: boolean
 }
 
 function createRectPath(
@@ -99,65 +82,13 @@ function computeFrame(
     }
 }
 
-/** Returns the distances to label, most important first. */
-function listTickCandidates(
-    wallPoints: ScanPoint[],
-    { wall, estimate }: ElevationOptions,
-): TickCandidate[] {
-    const createPointCandidate = (point: ScanPoint): TickCandidate => ({
-        offsetCm: computeWallOffsetCm(wall, point),
-        isApproximate: point.positionSource !== 'typed',
-    })
-    return [
-        ...wallPoints
-            .filter(({ pulsing }) => pulsing)
-            .map(createPointCandidate),
-        ...estimate.studs.map(({ offsetCm }) => ({
-            offsetCm,
-            isApproximate: false,
-        })),
-        ...wallPoints.map(createPointCandidate),
-        ...estimate.nextScanOffsetsCm.map((offsetCm) => ({
-            offsetCm,
-            isApproximate: true,
-        })),
-    ]
-}
-
-/** Puts each text in the first row where it overlaps no earlier one, and omits it if there is none. */
-function arrangeTicks(candidates: Omit<Tick, 'y'>[], floorY: number): Tick[] {
-    const ticks: Tick[] = []
-    const rowYValues = range(TICK_ROW_COUNT).map(
-        (rowIndex) => floorY + TICK_TEXT_OFFSET + rowIndex * TICK_ROW_HEIGHT,
-    )
-    for (const { x, text } of candidates) {
-        const hasOverlap = (other: Tick, y: number): boolean => {
-            const textWidth = estimateTextWidth(
-                text + other.text,
-                LABEL_FONT_SIZE,
-            )
-            const minDistance = other.y === y ? textWidth / 2 : 0
-            return Math.abs(other.x - x) < minDistance + TICK_TEXT_GAP
-        }
-        const y = rowYValues.find(
-            (rowY) => !ticks.some((other) => hasOverlap(other, rowY)),
-        )
-        if (y !== undefined) {
-            ticks.push({ x, y, text })
-        }
-    }
-    return ticks
-}
-
 /** Lays out one wall as seen from inside the room, for the map and for the report. */
 export function computeElevationLayout(
     { room, points }: Pick<RoomDetail, 'room' | 'points'>,
     options: ElevationOptions,
 ): ElevationLayout {
     const { wall, estimate, formatLengthValue } = options
-    const wallPoints = points.filter(
-        (point) => point.wallStartCornerId === wall.start.id,
-    )
+    const wallPoints = listWallPoints(wall, points)
     const wallHeightCm = Math.max(
         room.ceilingHeightCm ?? DEFAULT_WALL_HEIGHT_CM,
         max(wallPoints, (point) => point.heightCm) ?? 0,
@@ -182,7 +113,7 @@ export function computeElevationLayout(
 
     const ticks = arrangeTicks(
         [
-            ...listTickCandidates(wallPoints, options),
+            ...listTickCandidates(wallPoints, wall, estimate),
             { offsetCm: 0, isApproximate: false },
             { offsetCm: wall.lengthCm, isApproximate: room.isApproximate },
         ].map(({ offsetCm, isApproximate }) => ({

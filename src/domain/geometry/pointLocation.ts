@@ -35,6 +35,15 @@ export function createFloorLocation({ xCm, yCm }: PlanPosition): PointLocation {
     return { xCm, yCm, wallLabel: null, wallStartCornerId: null }
 }
 
+export function listWallPoints(
+    wall: Wall,
+    roomPoints: readonly ScanPoint[],
+): ScanPoint[] {
+    return roomPoints.filter(
+        (point) => point.wallStartCornerId === wall.start.id,
+    )
+}
+
 /** Returns the wall that `location` is on and its offset, or null for a location on the floor. */
 export function findWallOffset(
     walls: readonly Wall[],

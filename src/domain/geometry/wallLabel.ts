@@ -1,7 +1,7 @@
 import { normalizeDegrees } from './plan'
 
 /** The sides of a room in clockwise order, 90° apart. */
-export const SIDES = ['north', 'east', 'south', 'west'] as const
+const SIDES = ['north', 'east', 'south', 'west'] as const
 type Side = (typeof SIDES)[number]
 
 /** Makes walls at exactly 45° round the same way despite floating-point error. */

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue'
 import type { Sensitivity } from '../settings'
 
 export type Band = 'low' | 'medium' | 'strong'
@@ -27,7 +28,7 @@ export function getBand(strength: number): Band {
 
 /** Rounds `value` and limits it to the range from `minStrength` to 100. */
 export function clampStrength(value: number, minStrength = 0): number {
-    return Math.min(Math.max(Math.round(value), minStrength), MAX_STRENGTH)
+    return clampValue(Math.round(value), minStrength, MAX_STRENGTH)
 }
 
 export function computeMetalStrength(

@@ -1,17 +1,14 @@
 import { sum } from 'd3-array'
 import { normalizeDegrees, RADIANS_PER_DEGREE } from '../geometry/plan'
-import { computeMagnitude, scaleVector, type Vector3 } from '../signal/vector'
+import {
+    computeCrossProduct,
+    computeMagnitude,
+    scaleVector,
+    type Vector3,
+} from '../signal/vector'
 
 /** The sine of 60°. Above that pitch the top edge is too close to vertical to give a direction. */
 const MAX_TOP_EDGE_ELEVATION = 0.866
-
-function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
-    return {
-        x: a.y * b.z - a.z * b.y,
-        y: a.z * b.x - a.x * b.z,
-        z: a.x * b.y - a.y * b.x,
-    }
-}
 
 /**
  * Returns the tilt-compensated compass heading of the phone's top edge, or of its back while it is

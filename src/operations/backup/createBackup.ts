@@ -18,7 +18,8 @@ import {
     replaceSnapshotNames,
     type StoredRoom,
 } from '../../domain/room'
-import { parseOrThrow, storedRoomSchema } from '../../domain/roomSchema'
+import { storedRoomSchema } from '../../domain/roomSchema'
+import { parseOrThrow } from '../../domain/storageError'
 import type { DatabaseConnection } from '../../services/database'
 import type { FileService } from '../../services/files'
 import type { SharedFile } from '../../services/sharing'

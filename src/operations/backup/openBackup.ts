@@ -10,8 +10,12 @@ import {
     type BackupManifest,
 } from '../../domain/backup'
 import { MAX_SNAPSHOT_BYTES, type StoredRoom } from '../../domain/room'
-import { parseOrThrow, storedRoomSchema } from '../../domain/roomSchema'
-import { assertWithinLimit, StorageError } from '../../domain/storageError'
+import { storedRoomSchema } from '../../domain/roomSchema'
+import {
+    assertWithinLimit,
+    parseOrThrow,
+    StorageError,
+} from '../../domain/storageError'
 import type { FileService } from '../../services/files'
 import {
     listZipEntries,

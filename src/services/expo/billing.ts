@@ -3,11 +3,12 @@ import { Platform } from 'react-native'
 import { PLAN_IDS } from '../../domain/entitlement'
 import { BillingError, type Billing } from '../billing'
 import { createPlayAdapter, type PlayModule } from './billing/playAdapter'
-import { getNativeErrorCode, type StoreAdapter } from './billing/storeAdapter'
+import { type StoreAdapter } from './billing/storeAdapter'
 import {
     createStoreKitAdapter,
     type StoreKitModule,
 } from './billing/storeKitAdapter'
+import { getNativeErrorCode } from './nativeError'
 
 const APP_STORE_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions'
 const PLAY_MANAGEMENT_URL =

@@ -1,6 +1,6 @@
 import { TouchManager } from 'pdfjs-dist/legacy/build/pdf.mjs'
 import { clampValue } from '../../domain/clampValue'
-import type { Unsubscribe } from '../subscription'
+import type { Unsubscribe } from '../unsubscribe'
 
 const MAX_ZOOM = 4
 const TOUCH_EVENT_TYPES = ['touchstart', 'touchmove', 'touchend', 'touchcancel']

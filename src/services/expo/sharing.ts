@@ -2,9 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, FileMode } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
-import { z } from 'zod'
 import type { SharedFile, SharingService } from '../sharing'
 import { deleteIfPresent, prepareDestination, withFileHandle } from './files'
+import { getNativeErrorCode } from './nativeError'
 
 const COPY_CHUNK_BYTES = 1024 * 1024
 
@@ -22,15 +22,16 @@ const ZIP_MIME_TYPES = [
 ]
 
 /** The rejection of a cancelled directory picker, on iOS and on Android. */
-const cancellationSchema = z.object({
-    code: z.enum(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED']),
-})
+const CANCELLATION_CODES = [
+    'ERR_FILE_PICKING_CANCELLED',
+    'ERR_PICKER_CANCELLED',
+]
 
 async function pickDirectory(): Promise<Directory | null> {
     try {
         return await Directory.pickDirectoryAsync()
     } catch (error) {
-        if (cancellationSchema.safeParse(error).success) {
+        if (CANCELLATION_CODES.includes(getNativeErrorCode(error))) {
             return null
         }
         throw error

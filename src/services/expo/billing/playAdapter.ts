@@ -6,10 +6,10 @@ import {
     type PlanId,
 } from '../../../domain/entitlement'
 import { BillingError } from '../../billing'
+import { getNativeErrorCode } from '../nativeError'
 import { selectOffer, type PlayOffer, type PlayProduct } from './playOffers'
 import {
     attachPlans,
-    getNativeErrorCode,
     getProductId,
     PRODUCT_IDS,
     type StoreAdapter,

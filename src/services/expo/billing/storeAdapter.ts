@@ -1,5 +1,4 @@
 import type { Duration } from 'date-fns'
-import { z } from 'zod'
 import { PLAN_IDS, type PlanId } from '../../../domain/entitlement'
 import type { Billing, BillingErrorCode, TrialPeriod } from '../../billing'
 
@@ -18,12 +17,6 @@ export interface StoreAdapter extends Pick<
     events: StoreEvents
     /** Maps the `code` of a native rejection. A code that is not listed means `unreachable`. */
     errorCodes: Partial<Record<string, BillingErrorCode>>
-}
-
-const nativeErrorSchema = z.object({ code: z.string() })
-
-export function getNativeErrorCode(error: unknown): string {
-    return nativeErrorSchema.safeParse(error).data?.code ?? 'unknown'
 }
 
 /** Returns the product id of `plan`, which is the same in both stores. */
