@@ -9,7 +9,7 @@ import {
     startScanSession,
     type ScanFeedback,
     type ScanOutput,
-} from '../../src/hooks/scanSession'
+} from '../../src/operations/scanSession'
 import { VIBRATION_DURATIONS_MS } from '../../src/services/haptics'
 import type { FieldSource } from './sources'
 import { createWallSimulator, type WallOptions } from './wallSimulator'

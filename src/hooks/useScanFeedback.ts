@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react'
 import { useServices } from '../context/ServicesContext'
+import type { ScanFeedback } from '../operations/scanSession'
 import type { TonePlayer } from '../services/audio'
 import { useAppSelector } from '../store/hooks'
-import type { ScanFeedback } from './scanSession'
 
 interface FeedbackPlayer {
     /** Returns true if a vibration was requested. */

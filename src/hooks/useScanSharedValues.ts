@@ -6,7 +6,7 @@ import {
 } from 'react-native-reanimated'
 import { scheduleOnUI } from 'react-native-worklets'
 import { appendTracePoint, type TracePoint } from '../domain/signal/trace'
-import type { ScanOutput } from './scanSession'
+import type { ScanOutput } from '../operations/scanSession'
 
 /** A point is the maximum of this many readings, so that the graph keeps a short peak. */
 const READINGS_PER_TRACE_POINT = 3

@@ -5,13 +5,13 @@ import type { CapturedReading } from '../domain/room'
 import type { ScanMode } from '../domain/settings'
 import { createPeakHold } from '../domain/signal/peakHold'
 import type { Reading } from '../domain/signal/pipeline'
-import { useAppSelector } from '../store/hooks'
 import {
     startScanSession,
     type ScanFeedback,
     type ScanOutput,
     type ScanStatus,
-} from './scanSession'
+} from '../operations/scanSession'
+import { useAppSelector } from '../store/hooks'
 import { useIsScreenActive } from './useIsScreenActive'
 import { useScanFeedback } from './useScanFeedback'
 import {

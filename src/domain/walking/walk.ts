@@ -28,6 +28,12 @@ const EMPTY_SEGMENT: WalkSegment = {
 }
 export const EMPTY_WALK: Walk = { marked: [], current: EMPTY_SEGMENT }
 
+/** Rounding accepts a limit that is typed as it is displayed in inches. */
+export function isStepLengthValid(lengthCm: number): boolean {
+    const roundedCm = Math.round(lengthCm)
+    return roundedCm >= MIN_STEP_LENGTH_CM && roundedCm <= MAX_STEP_LENGTH_CM
+}
+
 /** Joins the last marked segment to the current one, because the user has still walked its steps. */
 function undoCorner({ marked, current }: Walk): Walk {
     const previous = marked.at(-1) ?? EMPTY_SEGMENT

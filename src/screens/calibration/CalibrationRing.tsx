@@ -13,7 +13,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated'
 import Svg, { Circle, Polygon } from 'react-native-svg'
-import { READOUT_INTERVAL_MS } from '../../hooks/scanSession'
+import { READOUT_INTERVAL_MS } from '../../operations/scanSession'
 import { useAppTheme } from '../../theme/theme'
 
 /** The side of the square view box, whose origin is the ring's centre. */

@@ -8,7 +8,7 @@ import { isValidSample, type Sample } from '../../domain/signal/sample'
 import {
     READING_TIMEOUT_MS,
     READOUT_INTERVAL_MS,
-} from '../../hooks/scanSession'
+} from '../../operations/scanSession'
 import type { MagnetometerService } from '../../services/magnetometer'
 
 export interface CalibrationProgress {

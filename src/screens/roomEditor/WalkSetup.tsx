@@ -9,6 +9,7 @@ import { Panel } from '../../components/Panel'
 import { SecondaryText } from '../../components/SecondaryText'
 import { parseLength } from '../../domain/units/parseLength'
 import {
+    isStepLengthValid,
     MAX_STEP_LENGTH_CM,
     MIN_STEP_LENGTH_CM,
 } from '../../domain/walking/walk'
@@ -51,10 +52,7 @@ export function WalkSetup({ isStarting, onStart }: Props): ReactNode {
         const { lengthCm, error } = parseLength(stepLengthText, units)
         if (error !== null) {
             setErrorMessage(t(`measure.lengthErrors.${error}`))
-        } else if (
-            Math.round(lengthCm) < MIN_STEP_LENGTH_CM ||
-            Math.round(lengthCm) > MAX_STEP_LENGTH_CM
-        ) {
+        } else if (!isStepLengthValid(lengthCm)) {
             setErrorMessage(
                 t('measure.lengthRange', {
                     min: formatLength(MIN_STEP_LENGTH_CM),

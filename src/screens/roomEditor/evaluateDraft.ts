@@ -1,3 +1,4 @@
+import { isCeilingHeightValid } from '../../domain/ceilingHeight'
 import { traceOutline } from '../../domain/geometry/outline'
 import { isClockwise } from '../../domain/geometry/plan'
 import {
@@ -12,10 +13,6 @@ import type { Units } from '../../domain/settings'
 import { parseAngle, type AngleError } from '../../domain/units/parseAngle'
 import { parseLength, type LengthError } from '../../domain/units/parseLength'
 import type { NumericInput, RoomDraft } from './roomDraft'
-
-/** The minimum rejects a height that was typed in metres or feet without its unit. */
-export const MIN_CEILING_HEIGHT_CM = 50
-export const MAX_CEILING_HEIGHT_CM = 2000
 
 /** The translation key of a field's error message. */
 export type FieldError =
@@ -82,10 +79,7 @@ function readCeilingHeight(input: NumericInput, units: Units): FieldResult {
         return { value: null }
     }
     const { value, error } = readLength(input, units)
-    if (
-        value !== null &&
-        (value < MIN_CEILING_HEIGHT_CM || value > MAX_CEILING_HEIGHT_CM)
-    ) {
+    if (value !== null && !isCeilingHeightValid(value)) {
         return { value: null, error: 'editor.limits.ceilingHeight' }
     }
     return { value, error }

@@ -1,4 +1,8 @@
 import {
+    MAX_CEILING_HEIGHT_CM,
+    MIN_CEILING_HEIGHT_CM,
+} from '../../domain/ceilingHeight'
+import {
     MAX_WALL_LENGTH_CM,
     MIN_CORNER_COUNT,
     MIN_WALL_LENGTH_CM,
@@ -9,7 +13,6 @@ import {
     MAX_ROOM_NOTES_LENGTH,
 } from '../../domain/room'
 import { useFormatters } from '../../hooks/useFormatters'
-import { MAX_CEILING_HEIGHT_CM, MIN_CEILING_HEIGHT_CM } from './evaluateDraft'
 
 /** Returns the interpolation values of the messages that name a limit. */
 export function useLimitValues(): Record<string, string | number> {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FigureRow } from '../../components/FigureRow'
-import type { ScanReadout } from '../../hooks/scanSession'
 import { useFormatters } from '../../hooks/useFormatters'
+import type { ScanReadout } from '../../operations/scanSession'
 import { useAppSelector } from '../../store/hooks'
 
 interface Props {
