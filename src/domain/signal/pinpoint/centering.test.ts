@@ -66,6 +66,31 @@ describe('createCentering', () => {
         expect(phases.at(-1)).toBe('center')
     })
 
+    it('has no centre when the field rises again after a rest on a faint peak', () => {
+        const { phases } = followChange([
+            ...STEEP_RETURN,
+            [3800, 0],
+            [4800, 3],
+            [5800, 3],
+        ])
+
+        expect(phases.at(-1)).toBe('rising')
+    })
+
+    it('reaches the centre again after a brief overshoot of a faint peak', () => {
+        const { phases } = followChange([
+            [0, 0],
+            [2000, 0],
+            [2800, 3],
+            [3000, 3],
+            [4000, 0],
+            [5000, 3],
+            [5500, 3],
+        ])
+
+        expect(phases.at(-1)).toBe('center')
+    })
+
     it('reaches the centre on a gradual rise to a strong peak', () => {
         const { phases } = followChange(
             [

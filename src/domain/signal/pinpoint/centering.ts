@@ -30,6 +30,8 @@ const CENTER_DEBOUNCE_MS = 120
 const PHASE_TIMEOUT_MS = 8000
 /** A slow return stays on the top for at least this long, and a sweep does not. */
 const MIN_DWELL_MS = 600
+/** The time that a user takes to come back after overshooting the centre. */
+const OVERSHOOT_DURATION_MS = 1500
 /** After a dwell, the detector can report the top itself, and later the dip before the next return. */
 const TOP_LOCKOUT_MS = 1200
 const DIP_LOCKOUT_MS = 4000
@@ -72,8 +74,6 @@ export function createCentering(
     const initialPeakUt = computeMagnitude(peakChange)
     const toleranceUt = SMOOTHED_NOISE_RATIO * noiseUt + ROCKING_TOLERANCE_UT
     const detectReturn = createReturnDetector()
-    /** True once the building's field is ruled out as the cause of a high level. */
-    let isVerified = initialPeakUt > MAX_BUILDING_CHANGE_UT
     let peakUt = initialPeakUt
     let maxUt = initialPeakUt
     let level = 0
@@ -81,6 +81,13 @@ export function createCentering(
     let phaseDurationMs = 0
     let aboveEntryMs = 0
     let sinceDwellMs = Infinity
+    /** The time off the peak for which a faint peak remains verified. */
+    let verifiedForMs = 0
+
+    /** Returns true if the building's field is ruled out as the cause of a high level. */
+    function isVerified(): boolean {
+        return peakUt > MAX_BUILDING_CHANGE_UT || verifiedForMs > 0
+    }
 
     function updateLevel(change: Vector3): void {
         const projectedUt =
@@ -101,10 +108,26 @@ export function createCentering(
         if (level < CENTER_EXIT_LEVEL) {
             return 'passed'
         }
-        if (maxUt > RISING_RATIO * peakUt || !(isVerified || isReturn)) {
+        if (maxUt > RISING_RATIO * peakUt || !(isVerified() || isReturn)) {
             return 'rising'
         }
         return aboveEntryMs >= CENTER_DEBOUNCE_MS ? 'center' : phase
+    }
+
+    /** `hasCrossedTop` is true for the bin in which a `rising` phase ends at the background. */
+    function updateVerification(hasCrossedTop: boolean): void {
+        const hasDwelled = phaseDurationMs >= MIN_DWELL_MS
+        if (phase === 'center') {
+            // A phone that leaves after resting on the centre is probably sweeping again.
+            const hasRested = sinceDwellMs < TOP_LOCKOUT_MS
+            verifiedForMs = hasRested ? BIN_DURATION_MS : OVERSHOOT_DURATION_MS
+        } else if (hasCrossedTop && hasDwelled) {
+            verifiedForMs = PHASE_TIMEOUT_MS
+        } else if (level < ON_PEAK_LEVEL) {
+            verifiedForMs -= BIN_DURATION_MS
+        }
+        const isDwelling = phase !== 'passed' && hasDwelled && isVerified()
+        sinceDwellMs = isDwelling ? 0 : sinceDwellMs + BIN_DURATION_MS
     }
 
     function updatePhase(changeUt: number): void {
@@ -112,16 +135,14 @@ export function createCentering(
         const nextPhase = getNextPhase(
             detectReturn(changeUt < backgroundLimitUt),
         )
-        const isDwelling = phase !== 'passed' && phaseDurationMs >= MIN_DWELL_MS
-        sinceDwellMs = isDwelling ? 0 : sinceDwellMs + BIN_DURATION_MS
-        const hasCrossedTop = phase === 'rising' && nextPhase === 'passed'
-        if (hasCrossedTop) {
+        const hasRiseEnded = phase === 'rising' && nextPhase === 'passed'
+        if (hasRiseEnded) {
             peakUt = maxUt
-            // Unlike the building's field, a screw has the same background on both sides.
-            isVerified ||=
-                isDwelling && changeUt < backgroundLimitUt + toleranceUt
         }
-        isVerified ||= nextPhase === 'center'
+        // Unlike the building's field, a screw has the same background on both sides.
+        updateVerification(
+            hasRiseEnded && changeUt < backgroundLimitUt + toleranceUt,
+        )
         phaseDurationMs =
             nextPhase === phase ? phaseDurationMs + BIN_DURATION_MS : 0
         phase = nextPhase
@@ -134,8 +155,8 @@ export function createCentering(
             const isDip = changeUt < BACKGROUND_RATIO * maxUt
             const lockoutMs = isDip ? DIP_LOCKOUT_MS : TOP_LOCKOUT_MS
             return (
-                isVerified &&
-                (level >= ON_PEAK_LEVEL || sinceDwellMs < lockoutMs)
+                (isVerified() && level >= ON_PEAK_LEVEL) ||
+                sinceDwellMs < lockoutMs
             )
         },
         addField: (field) => {
