@@ -13,10 +13,8 @@ import type {
 import type { FileService } from '../src/services/files'
 import type { ImageFile } from '../src/services/images'
 import { createControl, type Control } from './control'
-import { getWallPhoto } from './demo/wallPhoto'
-import wallPhotoJpeg from './demo/wallPhotoJpeg.json'
+import { getWallPhoto, WALL_PHOTO } from './demo/wallPhoto'
 
-const PREVIEW_SOURCE = { uri: `data:image/jpeg;base64,${wallPhotoJpeg.base64}` }
 const RESPONSES = [
     'ok',
     'startFails',
@@ -57,9 +55,10 @@ export function createFakeCamera(files: FileService): FakeCamera {
             `photo-${photoCount}.jpg`,
             getWallPhoto(),
         )
+        const { width, height } = WALL_PHOTO
         return response === 'landscape'
-            ? { uri, width: 800, height: 600 }
-            : { uri, width: 600, height: 800 }
+            ? { uri, width: height, height: width }
+            : { uri, width, height }
     }
 
     function Preview({ ref, onReady, onError }: CameraPreviewProps): ReactNode {
@@ -77,7 +76,7 @@ export function createFakeCamera(files: FileService): FakeCamera {
         return (
             <Image
                 testID="camera-preview"
-                source={PREVIEW_SOURCE}
+                source={{ uri: WALL_PHOTO.uri }}
                 resizeMode="cover"
                 style={StyleSheet.absoluteFill}
             />

@@ -3,7 +3,8 @@ import { join } from 'node:path'
 import { expect } from '@playwright/test'
 import { unzipSync } from 'fflate'
 import { createDemoRooms } from '../dev/demo/demoRooms'
-import { chooseBackup, downloadBackup } from './support/backup'
+import { chooseBackup } from './support/backup'
+import { downloadFile } from './support/download'
 import { test } from './support/test'
 
 const BACKUP = readFileSync(
@@ -43,8 +44,7 @@ test('backs up a restored photo unchanged after a restart', async ({
     await pressButton('Restore')
     await page.getByText('2 rooms restored').waitFor()
     await page.reload()
+    const { bytes } = await downloadFile(page, 'Share')
 
-    expect(readPhotos(await downloadBackup(page, t))).toEqual(
-        readPhotos(BACKUP),
-    )
+    expect(readPhotos(bytes)).toEqual(readPhotos(BACKUP))
 })

@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs'
 import { expect, type Page } from '@playwright/test'
-import { chooseBackup, downloadBackup } from './support/backup'
+import { chooseBackup } from './support/backup'
+import { downloadFile } from './support/download'
 import { typeRoom } from './support/roomEditor'
 import { test } from './support/test'
 
@@ -109,11 +109,8 @@ test('a new user goes from first launch to a restored backup', async ({
     await test.step('export the report', async () => {
         await pressButton('Export PDF')
         await page.locator('canvas').first().waitFor()
-        const download = page.waitForEvent('download')
-        await pressButton('Share')
-        expect(readFileSync(await (await download).path(), 'latin1')).toMatch(
-            /^%PDF-/,
-        )
+        const { bytes } = await downloadFile(page, 'Share')
+        expect(bytes.toString('latin1')).toMatch(/^%PDF-/)
         await pressButton('Back')
     })
 
@@ -128,7 +125,7 @@ test('a new user goes from first launch to a restored backup', async ({
     const backup = await test.step('back up', async () => {
         await openTab('Settings')
         await pressButton('Back up and restore')
-        return downloadBackup(page, t)
+        return downloadFile(page, 'Share')
     })
 
     await test.step('delete all data', async () => {
@@ -151,7 +148,7 @@ test('a new user goes from first launch to a restored backup', async ({
     await test.step('restore', async () => {
         await openTab('Settings')
         await pressButton('Back up and restore')
-        await chooseBackup(page, t, backup)
+        await chooseBackup(page, t, backup.bytes)
         await pressButton('Restore')
         await pressButton('View')
         await pressButton(/^Den, 5 points/)

@@ -1,30 +1,11 @@
-import { readFileSync } from 'node:fs'
-import { expect, type Page } from '@playwright/test'
-import { range } from 'd3-array'
+import { expect } from '@playwright/test'
 import { generateRooms } from '../dev/demo/generateRooms'
+import { downloadFile } from './support/download'
+import { spreadFingers } from './support/pinch'
 import { getRelativePosition } from './support/relativePosition'
 import { test } from './support/test'
 
 const PINCH_CENTER = { x: 250, y: 400 }
-
-/** Moves two fingers apart on both sides of `PINCH_CENTER`. */
-async function performPinch(page: Page) {
-    const session = await page.context().newCDPSession(page)
-    for (const [index, offsetPx] of range(20, 130, 5).entries()) {
-        await session.send('Input.dispatchTouchEvent', {
-            type: index === 0 ? 'touchStart' : 'touchMove',
-            touchPoints: [-offsetPx, offsetPx].map((offset, id) => ({
-                id,
-                x: PINCH_CENTER.x,
-                y: PINCH_CENTER.y + offset,
-            })),
-        })
-    }
-    await session.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-    })
-}
 
 test.beforeEach(async ({ launchApp }) => {
     await launchApp({
@@ -54,15 +35,10 @@ test('shares a PDF file with a readable name', async ({
 }) => {
     await pressButton('Export PDF')
 
-    const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        pressButton('Share'),
-    ])
+    const { fileName, bytes } = await downloadFile(page, 'Share')
 
-    expect(download.suggestedFilename()).toMatch(
-        /^Wallgauss Room 1 [\d-]{10}\.pdf$/,
-    )
-    expect(readFileSync(await download.path(), 'latin1')).toMatch(/^%PDF-/)
+    expect(fileName).toMatch(/^Wallgauss Room 1 [\d-]{10}\.pdf$/)
+    expect(bytes.toString('latin1')).toMatch(/^%PDF-/)
 })
 
 test('creates and shows the report without a network request', async ({
@@ -87,7 +63,7 @@ test('redraws a pinched page at a higher resolution', async ({
     await pressButton('Export PDF')
     await page.getByTestId('pdf-page').first().hover()
 
-    await performPinch(page)
+    await spreadFingers(page, PINCH_CENTER, 20, 125)
 
     await expect(page.locator('canvas').first()).toHaveAttribute(
         'width',
@@ -101,7 +77,7 @@ test('zooms around the centre of a pinch', async ({ page, pressButton }) => {
     await sheet.hover()
     const { x, y } = await getRelativePosition(sheet, PINCH_CENTER)
 
-    await performPinch(page)
+    await spreadFingers(page, PINCH_CENTER, 20, 125)
 
     expect((await sheet.boundingBox())?.width).toBeGreaterThan(800)
     expect(await getRelativePosition(sheet, PINCH_CENTER)).toEqual({

@@ -5,8 +5,9 @@ import which from 'which'
 import { createLocalization } from '../dev/createLocalization'
 import { buildRoom } from '../dev/demo/buildRoom'
 import { generateRooms } from '../dev/demo/generateRooms'
-import { getWallPhoto } from '../dev/demo/wallPhoto'
-import type { RoomDetail } from '../src/domain/room'
+import { createRegularPolygon } from '../dev/demo/outlines'
+import { WALL_PHOTO } from '../dev/demo/wallPhoto'
+import { listSnapshotNames, type RoomDetail } from '../src/domain/room'
 import { getPaperSize, WEBKIT_PX_PER_PT } from '../src/report/paper'
 import { buildReportHtml } from '../src/report/reportHtml'
 import { printWithChromium } from './support/printWithChromium'
@@ -27,11 +28,6 @@ const FORMATS = {
     },
 }
 const PROSE = 'The old owner moved this socket, so check twice. '
-const PHOTO = {
-    uri: `data:image/jpeg;base64,${Buffer.from(getWallPhoto()).toString('base64')}`,
-    width: 600,
-    height: 800,
-}
 
 function repeatText(text: string, length: number) {
     return ''.padEnd(length, text)
@@ -58,9 +54,10 @@ function createRoom(pointCount: number, text = PROSE): RoomDetail {
 }
 
 function buildHtml(detail: RoomDetail, format = A4_ENGLISH) {
-    const photos = detail.points.flatMap(({ snapshotUri }) =>
-        snapshotUri === null ? [] : [{ snapshotUri, image: PHOTO }],
-    )
+    const photos = listSnapshotNames(detail.points).map((snapshotUri) => ({
+        snapshotUri,
+        image: WALL_PHOTO,
+    }))
     return buildReportHtml(detail, { ...format, date: new Date(), photos })
 }
 
@@ -208,10 +205,7 @@ const LAYOUT_CASES = {
     '100 long walls': buildRoom({
         id: 'room',
         isApproximate: true,
-        outline: range(100).map((index) => [
-            79_000 * Math.cos((index * Math.PI) / 50),
-            79_000 * Math.sin((index * Math.PI) / 50),
-        ]),
+        outline: createRegularPolygon(100, 79_000),
         points: range(120).map((index) => ({
             wallIndex: 20,
             offsetCm: index * 40.6,

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 import { createDemoRooms } from '../dev/demo/demoRooms'
+import { spreadFingers } from './support/pinch'
 import { clickCanvasElement, getSettledBox } from './support/roomPlan'
 import { test } from './support/test'
 
@@ -9,29 +10,6 @@ const OPTIONS = {
 }
 
 test.use({ hasTouch: true })
-
-/** Spreads two fingers horizontally around `x`, `y`. */
-async function spreadFingers(page: Page, x: number, y: number) {
-    const session = await page.context().newCDPSession(page)
-    const createTouchPoints = (distance: number) => [
-        { id: 0, x: x - distance, y },
-        { id: 1, x: x + distance, y },
-    ]
-    await session.send('Input.dispatchTouchEvent', {
-        type: 'touchStart',
-        touchPoints: createTouchPoints(30),
-    })
-    for (let distance = 35; distance <= 110; distance += 5) {
-        await session.send('Input.dispatchTouchEvent', {
-            type: 'touchMove',
-            touchPoints: createTouchPoints(distance),
-        })
-    }
-    await session.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-    })
-}
 
 async function dragMouse(
     page: Page,
@@ -61,7 +39,7 @@ test('a pinch enlarges the room but not its markers', async ({
     const outline = await getSettledBox(page, 'room-outline')
     const marker = await getSettledBox(page, 'marker-6')
 
-    await spreadFingers(page, marker.x, marker.y)
+    await spreadFingers(page, marker, 30, 110)
 
     await expect
         .poll(async () => (await getSettledBox(page, 'room-outline')).width)

@@ -1,17 +1,9 @@
 import { createWallLocation } from '../../src/domain/geometry/pointLocation'
 import { computeWalls } from '../../src/domain/geometry/walls'
 import type { Room, RoomDetail, ScanPoint } from '../../src/domain/room'
+import { createRectangle, type Coordinates } from './outlines'
 
 const DEFAULT_TIMESTAMP = '2026-12-01T09:00:00.000Z'
-
-const DEFAULT_OUTLINE: Outline = [
-    [0, 0],
-    [400, 0],
-    [400, 300],
-    [0, 300],
-]
-
-type Outline = [xCm: number, yCm: number][]
 
 export interface PointTemplate extends Partial<ScanPoint> {
     /** Without it, the point is on the floor at `xCm`, `yCm`. */
@@ -19,16 +11,16 @@ export interface PointTemplate extends Partial<ScanPoint> {
     offsetCm?: number
 }
 
-interface RoomTemplate extends Partial<Room> {
+export interface RoomTemplate extends Partial<Room> {
     id: string
-    outline?: Outline
+    outline?: Coordinates[]
     points?: PointTemplate[]
 }
 
 /** Completes `template` with defaults. The default outline is 400 x 300 cm, and its wall 0 is north. */
 export function buildRoom(template: RoomTemplate): RoomDetail {
     const {
-        outline = DEFAULT_OUTLINE,
+        outline = createRectangle(400, 300),
         points = [],
         updatedAt = DEFAULT_TIMESTAMP,
         ...fields

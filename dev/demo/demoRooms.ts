@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays'
 import type { RoomDetail } from '../../src/domain/room'
 import { buildRoom, type PointTemplate } from './buildRoom'
+import { createRectangle } from './outlines'
 
 const POWERED_LINE: PointTemplate = {
     strength: 41,
@@ -113,12 +114,7 @@ export function createDemoRooms(): RoomDetail[] {
             name: 'Kitchen',
             ceilingHeightCm: 240,
             updatedAt: getPastTimestamp(1),
-            outline: [
-                [0, 0],
-                [420, 0],
-                [420, 270],
-                [0, 270],
-            ],
+            outline: createRectangle(420, 270),
             points: [
                 { ...KITCHEN_SPOT, offsetCm: 81, screenX: 0.3, screenY: 0.35 },
                 {
@@ -136,12 +132,7 @@ export function createDemoRooms(): RoomDetail[] {
             name: 'Hallway',
             isApproximate: true,
             updatedAt: getPastTimestamp(4),
-            outline: [
-                [0, 0],
-                [140, 0],
-                [140, 490],
-                [0, 490],
-            ],
+            outline: createRectangle(140, 490),
             points: [{ wallIndex: 1, offsetCm: 180, positionSource: 'tapped' }],
         }),
         buildRoom({

@@ -2,6 +2,7 @@ import { range } from 'd3-array'
 import { randomInt, randomLcg } from 'd3-random'
 import type { RoomDetail } from '../../src/domain/room'
 import { buildRoom, type PointTemplate } from './buildRoom'
+import { createRectangle } from './outlines'
 
 const WIDTH_CM = 600
 const DEPTH_CM = 400
@@ -51,12 +52,7 @@ export function generateRooms({
             id,
             name: `Room ${roomNumber}`,
             ceilingHeightCm: 250,
-            outline: [
-                [0, 0],
-                [WIDTH_CM, 0],
-                [WIDTH_CM, DEPTH_CM],
-                [0, DEPTH_CM],
-            ],
+            outline: createRectangle(WIDTH_CM, DEPTH_CM),
             points: range(pointCount).map((index) => generatePoint(id, index)),
         })
     })

@@ -135,13 +135,20 @@ describe('runReplay', () => {
         expect(runCommand(fileName).results[0].stepCount).toBe(7)
     })
 
-    it('names the file and line of an error, and continues with the next file', () => {
+    it('fails with the file and line of an error', () => {
         writeCsv('invalid.csv', 't_ms,x_ut,y_ut,z_ut', [[0, 1, 2]])
-        writeSamples('valid.csv', createSamples({ durationMs: 20 }))
 
-        expect(runCommand('invalid.csv', 'valid.csv')).toMatchObject({
+        expect(runCommand('invalid.csv')).toMatchObject({
             exitStatus: 1,
             errors: ['invalid.csv: line 2: z_ut must be a number, got ""'],
+        })
+    })
+
+    it('continues with the next file after an error', () => {
+        writeSamples('valid.csv', createSamples({ durationMs: 20 }))
+
+        expect(runCommand('missing.csv', 'valid.csv')).toMatchObject({
+            exitStatus: 1,
             results: [{ filePath: 'valid.csv' }],
         })
     })

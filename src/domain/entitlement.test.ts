@@ -91,7 +91,7 @@ describe('mergeEntitlement', () => {
     })
     const estimated = createEntitlement({ isExpiryEstimated: true })
 
-    it('replaces the cache with an answer whose expiry is exact', () => {
+    it('replaces the cache with a response whose expiry is exact', () => {
         expect(mergeEntitlement(trial, createEntitlement())).toEqual(
             createEntitlement(),
         )

@@ -178,7 +178,7 @@ describe.each<FaultKind>(['error', 'crash'])(
                 ...MIGRATIONS,
                 'UPDATE corners SET xCm = 10 * xCm; ALTER TABLE corners ADD zCm REAL',
             ]
-            const migrate = async ({
+            const runMigrations = async ({
                 services,
             }: {
                 services: StorageServices
@@ -187,8 +187,11 @@ describe.each<FaultKind>(['error', 'crash'])(
                 await migrateDatabase(connection, migrations)
                 return connection
             }
-            for (const run of await runWithFaultAtEachStep(migrate, kind)) {
-                const connection = await migrate(run)
+            for (const run of await runWithFaultAtEachStep(
+                runMigrations,
+                kind,
+            )) {
+                const connection = await runMigrations(run)
                 expect(
                     await connection.selectRows(
                         'SELECT xCm, zCm FROM corners WHERE "index" = 1',

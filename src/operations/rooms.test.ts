@@ -1,5 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals'
-import { buildRoom } from '../../dev/demo/buildRoom'
+import { buildRoom, type RoomTemplate } from '../../dev/demo/buildRoom'
 import { createDemoRooms } from '../../dev/demo/demoRooms'
 import { generateRooms } from '../../dev/demo/generateRooms'
 import {
@@ -51,7 +51,7 @@ describe('saveRoom', () => {
         expect((await getRoom(storage, 'study'))?.room.name).toBe(name)
     })
 
-    it.each<[string, Partial<Parameters<typeof buildRoom>[0]>]>([
+    it.each<[string, Partial<RoomTemplate>]>([
         ['a blank name', { name: '  ' }],
         ['a name of 61 characters', { name: 'x'.repeat(61) }],
         ['notes of 2,001 characters', { notes: 'x'.repeat(2001) }],

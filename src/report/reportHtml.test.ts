@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals'
 import { createLocalization } from '../../dev/createLocalization'
-import { buildRoom } from '../../dev/demo/buildRoom'
+import { buildRoom, type RoomTemplate } from '../../dev/demo/buildRoom'
 import { extractReportText } from '../test/reportText'
 import { getPaperSize } from './paper'
 import { buildReportHtml } from './reportHtml'
@@ -14,7 +14,7 @@ const PHOTO_POINT = {
 }
 
 function buildHtml(
-    template: Partial<Parameters<typeof buildRoom>[0]>,
+    template: Partial<RoomTemplate>,
     options?: Partial<Parameters<typeof buildReportHtml>[1]>,
 ) {
     return buildReportHtml(buildRoom({ id: 'room', ...template }), {

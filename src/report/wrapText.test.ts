@@ -21,11 +21,11 @@ describe('wrapText', () => {
         expect(wrapText(text, 5)).toEqual(expectedLines)
     })
 
-    it('keeps every visible character in order', async () => {
+    it('keeps every visible character in order', () => {
         const removeInvisible = (text: string) =>
             text.replace(/[\p{Separator}\p{Control}\ufeff]/gu, '')
 
-        await fc.assert(
+        fc.assert(
             fc.property(
                 fc.string({ unit: 'grapheme', size: 'medium' }),
                 (text) => {

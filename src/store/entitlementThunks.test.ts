@@ -38,7 +38,7 @@ describe('refreshEntitlement', () => {
         expect(store.getState().entitlement).toEqual(purchased)
     })
 
-    it('ignores an inactive answer to a request that started before a purchase', async () => {
+    it('ignores an inactive response to a request that started before a purchase', async () => {
         const { billing, store } = createStoreWithBilling()
         const resolveRequest = jest.fn<(entitlement: Entitlement) => void>()
         jest.spyOn(billing, 'getEntitlement').mockReturnValue(

@@ -2,9 +2,8 @@ import { point, segment, type Segment } from '@flatten-js/core'
 import { describe, expect, it } from '@jest/globals'
 import { cross } from 'd3-array'
 import * as fc from 'fast-check'
+import { createLocalization } from '../../../dev/createLocalization'
 import { buildRoom, type PointTemplate } from '../../../dev/demo/buildRoom'
-import { createFormatters } from '../../i18n/formatters'
-import { createI18n } from '../../i18n/i18n'
 import {
     createCornerFixtures,
     L_SHAPE,
@@ -18,10 +17,9 @@ import type { Units } from '../settings'
 import { estimateTextWidth, projectPosition } from './canvasLayout'
 import { LABEL_FONT_SIZE, type DimensionLabel } from './dimensionLayout'
 import { MARKER_RADIUS } from './markerLayout'
+import { RADIANS_PER_DEGREE } from './plan'
 import { computePlanLayout } from './planLayout'
 import { computeWalls } from './walls'
-
-const { t } = createI18n('en')
 
 interface Options {
     points?: PointTemplate[]
@@ -39,12 +37,7 @@ function createLayout(
         outline: corners.map(({ xCm, yCm }) => [xCm, yCm]),
         ...template,
     })
-    const formatters = createFormatters({
-        t,
-        language: 'en',
-        languageTag: 'en-GB',
-        units,
-    })
+    const { formatters } = createLocalization('en', units)
     return computePlanLayout(detail, {
         ...formatters,
         size: { width: 376, height: 420 },
@@ -61,7 +54,7 @@ function createCenterLine({
 }: DimensionLabel): Segment {
     const halfWidth = estimateTextWidth(text, LABEL_FONT_SIZE) / 2
     return segment(x - halfWidth, y, x + halfWidth, y).rotate(
-        (rotationDeg * Math.PI) / 180,
+        rotationDeg * RADIANS_PER_DEGREE,
         point(x, y),
     )
 }

@@ -1,16 +1,12 @@
 import { describe, expect, it } from '@jest/globals'
 import { buildRoom, type PointTemplate } from '../../../dev/demo/buildRoom'
+import { createRectangle } from '../../../dev/demo/outlines'
 import { createCornerFixtures, L_SHAPE, RECTANGLE } from '../../test/outlines'
 import type { Corner } from '../room'
 import { computeFloorOffset } from './floorOffset'
 import { remapPoints } from './remapPoints'
 
-const NARROW_RECTANGLE = createCornerFixtures(
-    [0, 0],
-    [200, 0],
-    [200, 300],
-    [0, 300],
-)
+const NARROW_RECTANGLE = createCornerFixtures(...createRectangle(200, 300))
 const REPLACED_RECTANGLE = RECTANGLE.map((corner) => ({
     ...corner,
     id: `new-${corner.id}`,

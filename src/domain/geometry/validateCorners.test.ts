@@ -3,17 +3,18 @@ import { describe, expect, it } from '@jest/globals'
 import { cross, range } from 'd3-array'
 import * as fc from 'fast-check'
 import {
+    createRectangle,
+    createRegularPolygon,
+} from '../../../dev/demo/outlines'
+import {
     createCornerFixtures,
     PROPERTY_OPTIONS,
     roomCornersArbitrary,
 } from '../../test/outlines'
-import { translatePosition } from './plan'
 import { validateCorners } from './validateCorners'
 
-function createRegularPolygon(cornerCount: number) {
-    return range(cornerCount).map((index) =>
-        translatePosition({ xCm: 0, yCm: 0 }, (360 * index) / cornerCount, 500),
-    )
+function createConvexCorners(cornerCount: number) {
+    return createCornerFixtures(...createRegularPolygon(cornerCount, 500))
 }
 
 /** The reference implementation. Adjacent segments may share one point, and other segments none. */
@@ -39,7 +40,7 @@ describe('validateCorners', () => {
         [100, undefined],
         [101, 'tooManyCorners'],
     ])('maps %d corners to the code %s', (cornerCount, expected) => {
-        expect(validateCorners(createRegularPolygon(cornerCount))?.code).toBe(
+        expect(validateCorners(createConvexCorners(cornerCount))?.code).toBe(
             expected,
         )
     })
@@ -51,12 +52,7 @@ describe('validateCorners', () => {
         [5000, undefined],
         [5000.1, [0, 2]],
     ])('maps a width of %d cm to the invalid walls %j', (widthCm, expected) => {
-        const corners = createCornerFixtures(
-            [0, 0],
-            [widthCm, 0],
-            [widthCm, 300],
-            [0, 300],
-        )
+        const corners = createCornerFixtures(...createRectangle(widthCm, 300))
 
         expect(validateCorners(corners)?.wallIndices).toEqual(expected)
     })
@@ -135,7 +131,7 @@ describe('validateCorners', () => {
                 fc.integer({ min: 4, max: 30 }),
                 fc.nat(),
                 (cornerCount, offset) => {
-                    const corners = createRegularPolygon(cornerCount)
+                    const corners = createConvexCorners(cornerCount)
                     const index = offset % (cornerCount - 1)
                     corners.splice(index, 2, corners[index + 1], corners[index])
 

@@ -1,9 +1,12 @@
 import { afterEach, describe, expect, it, jest } from '@jest/globals'
-import { range } from 'd3-array'
 import { strToU8 } from 'fflate'
-import { buildRoom } from '../../../dev/demo/buildRoom'
+import { buildRoom, type RoomTemplate } from '../../../dev/demo/buildRoom'
 import { createDemoRooms } from '../../../dev/demo/demoRooms'
 import { generateRooms } from '../../../dev/demo/generateRooms'
+import {
+    createRectangle,
+    createRegularPolygon,
+} from '../../../dev/demo/outlines'
 import type { RoomDetail } from '../../domain/room'
 import {
     openTestStorage,
@@ -66,33 +69,15 @@ describe('a backup and its restore', () => {
         expect(restored).toEqual(original)
     })
 
-    it.each<[string, Partial<Parameters<typeof buildRoom>[0]>]>([
+    it.each<[string, Partial<RoomTemplate>]>([
         ['a name of 60 characters', { name: 'x'.repeat(60) }],
         ['notes of 2,000 characters', { notes: 'x'.repeat(2000) }],
         [
             'a point note of 500 characters',
             { points: [{ note: 'x'.repeat(500) }] },
         ],
-        [
-            '100 corners',
-            {
-                outline: range(100).map((index) => [
-                    500 * Math.cos((index * Math.PI) / 50),
-                    500 * Math.sin((index * Math.PI) / 50),
-                ]),
-            },
-        ],
-        [
-            'walls of 10 and 5,000 cm',
-            {
-                outline: [
-                    [0, 0],
-                    [5000, 0],
-                    [5000, 10],
-                    [0, 10],
-                ],
-            },
-        ],
+        ['100 corners', { outline: createRegularPolygon(100, 500) }],
+        ['walls of 10 and 5,000 cm', { outline: createRectangle(5000, 10) }],
         [
             'a stored outline that validateCorners rejects',
             {

@@ -41,14 +41,16 @@ describe('on iOS', () => {
         })
     })
 
-    it('reports a failed load and a terminated process', async () => {
-        await renderViewer('ios')
+    it.each(['onError', 'onContentProcessDidTerminate'] as const)(
+        'reports %s as an error',
+        async (eventName) => {
+            await renderViewer('ios')
 
-        expect(jest.mocked(WebView).mock.lastCall?.[0]).toMatchObject({
-            onError,
-            onContentProcessDidTerminate: onError,
-        })
-    })
+            expect(jest.mocked(WebView).mock.lastCall?.[0][eventName]).toBe(
+                onError,
+            )
+        },
+    )
 })
 
 describe('on Android', () => {
@@ -66,12 +68,12 @@ describe('on Android', () => {
         expect(await getDocumentProps()?.readBase64()).toBe(`Base64 of ${URI}`)
     })
 
-    it('reports an unreadable file and a terminated process', async () => {
-        await renderViewer('android')
+    it.each(['onError', 'dom.onRenderProcessGone'])(
+        'reports %s as an error',
+        async (propPath) => {
+            await renderViewer('android')
 
-        expect(getDocumentProps()).toMatchObject({
-            onError,
-            dom: { onRenderProcessGone: onError },
-        })
-    })
+            expect(getDocumentProps()).toHaveProperty(propPath, onError)
+        },
+    )
 })

@@ -42,10 +42,13 @@ describe('camera service', () => {
         },
     )
 
-    it('uses the back camera without the shutter animation', async () => {
+    it.each([
+        ['uses the back camera', { facing: 'back' }],
+        ['disables the shutter animation', { animateShutter: false }],
+    ])('%s', async (_title, expectedProps) => {
         const { props } = await renderPreview()
 
-        expect(props).toMatchObject({ facing: 'back', animateShutter: false })
+        expect(props).toMatchObject(expectedProps)
     })
 
     it('sets no ratio, which would letterbox the preview on Android', async () => {

@@ -1,0 +1,14 @@
+import { readFile } from 'node:fs/promises'
+import type { Page } from '@playwright/test'
+
+/** Presses the button `buttonName` and returns the file that it downloads. */
+export async function downloadFile(page: Page, buttonName: string) {
+    const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        page.getByRole('button', { name: buttonName, exact: true }).click(),
+    ])
+    return {
+        fileName: download.suggestedFilename(),
+        bytes: await readFile(await download.path()),
+    }
+}
