@@ -9,5 +9,5 @@ const rebasedConfig = JSON.parse(
 module.exports = {
     ...rebasedConfig,
     platforms: [...rebasedConfig.platforms, 'web'],
-    web: { output: 'single', favicon: rebasedConfig.icon },
+    web: { output: 'single', favicon: require.resolve(rebasedConfig.icon) },
 }

@@ -15,7 +15,7 @@ test('backing up', async ({
     await captureScreen('backup-overview')
 
     await setControls({ fileWrite: 'slow' })
-    await pressButton(t('backup.create.save'))
+    await pressButton(t('common.save'))
     await captureScreen('backup-progress')
 
     await setControls({ fileWrite: 'fails' })

@@ -12,31 +12,28 @@ const STATES = [
     ['report-failed', { printerResponse: 'fails' }, 'failedTitle'],
 ] as const
 
-test('Report Preview', async ({
-    page,
-    t,
-    launchApp,
-    setControls,
-    pressButton,
-    captureScreen,
-}) => {
-    await launchApp({
-        url: '/room/living-room',
-        rooms: createDemoRooms(),
-        controls: { subscription: 'active' },
-    })
-    await pressButton(t('map.exportPdf'))
-    await expect(page.locator('canvas').first()).toBeVisible()
-    await expect(page.getByText(t('report.preview.creating'))).toBeHidden()
-    await captureScreen('report-pages')
-
-    for (const [name, controls, textKey] of STATES) {
-        await pressButton(t('common.back'))
-        await setControls(controls)
+test(
+    'Report Preview',
+    { tag: '@store' },
+    async ({ page, t, launchApp, setControls, pressButton, captureScreen }) => {
+        await launchApp({
+            url: '/room/living-room',
+            rooms: createDemoRooms(),
+            controls: { subscription: 'active' },
+        })
         await pressButton(t('map.exportPdf'))
-        await expect(
-            page.getByText(t(`report.preview.${textKey}`)),
-        ).toBeVisible()
-        await captureScreen(name)
-    }
-})
+        await expect(page.locator('canvas').first()).toBeVisible()
+        await expect(page.getByText(t('report.preview.creating'))).toBeHidden()
+        await captureScreen('report-pages')
+
+        for (const [name, controls, textKey] of STATES) {
+            await pressButton(t('common.back'))
+            await setControls(controls)
+            await pressButton(t('map.exportPdf'))
+            await expect(
+                page.getByText(t(`report.preview.${textKey}`)),
+            ).toBeVisible()
+            await captureScreen(name)
+        }
+    },
+)

@@ -9,73 +9,68 @@ const OPTIONS = {
     controls: { subscription: 'active' },
 }
 
-test('plan and points', async ({
-    page,
-    t,
-    launchApp,
-    pressButton,
-    setControls,
-    captureScreen,
-}) => {
-    await launchApp({ ...OPTIONS, url: '/room/living-room' })
-    await expect(page.getByTestId('marker-2')).toBeVisible()
-    await captureScreen('map-plan')
+test(
+    'plan and points',
+    { tag: '@store' },
+    async ({ page, t, launchApp, pressButton, setControls, captureScreen }) => {
+        await launchApp({ ...OPTIONS, url: '/room/living-room' })
+        await expect(page.getByTestId('marker-2')).toBeVisible()
+        await captureScreen('map-plan')
 
-    await clickCanvasElement(page, 'marker-2')
-    await captureScreen('map-point-selected')
+        await clickCanvasElement(page, 'marker-2')
+        await captureScreen('map-point-selected')
 
-    await pressButton(t('common.delete'))
-    await captureScreen('map-confirm-delete')
+        await pressButton(t('common.delete'))
+        await captureScreen('map-confirm-delete')
 
-    await pressButton(t('common.cancel'))
-    await pressButton(t('map.point.edit'))
-    await captureScreen('map-edit-point')
+        await pressButton(t('common.cancel'))
+        await pressButton(t('map.point.edit'))
+        await captureScreen('map-edit-point')
 
-    await pressButton(t('common.close'))
-    await pressButton(t('common.close'))
-    await clickCanvasElement(page, 'marker-5')
-    await captureScreen('map-point-photo')
+        await pressButton(t('common.close'))
+        await pressButton(t('common.close'))
+        await clickCanvasElement(page, 'marker-5')
+        await captureScreen('map-point-photo')
 
-    await pressButton(t('map.photo.enlarge'))
-    await captureScreen('map-photo-enlarged')
+        await pressButton(t('map.photo.enlarge'))
+        await captureScreen('map-photo-enlarged')
 
-    await pressButton(t('common.close'))
-    await pressButton(t('common.close'))
-    await page.getByRole('radio', { name: t('map.views.points') }).click()
-    await captureScreen('map-point-list')
+        await pressButton(t('common.close'))
+        await pressButton(t('common.close'))
+        await page.getByRole('radio', { name: t('map.views.points') }).click()
+        await captureScreen('map-point-list')
 
-    await page.getByRole('radio', { name: t('map.views.plan') }).click()
-    await setControls({ subscription: 'lapsed' })
-    await captureScreen('map-lapsed')
+        await page.getByRole('radio', { name: t('map.views.plan') }).click()
+        await setControls({ subscription: 'lapsed' })
+        await captureScreen('map-lapsed')
 
-    await pressButton(t('map.menu.open'))
-    await captureScreen('map-menu')
-})
+        await pressButton(t('map.menu.open'))
+        await captureScreen('map-menu')
+    },
+)
 
-test('wall view', async ({
-    page,
-    t,
-    launchApp,
-    pressButton,
-    captureScreen,
-}) => {
-    await launchApp({ ...OPTIONS, url: '/room/study' })
-    await clickCanvasElement(page, 'marker-2')
-    await captureScreen('map-overlapping-points')
+test(
+    'wall view',
+    { tag: '@store' },
+    async ({ page, t, launchApp, pressButton, captureScreen }) => {
+        await launchApp({ ...OPTIONS, url: '/room/study' })
+        await clickCanvasElement(page, 'marker-2')
+        await captureScreen('map-overlapping-points')
 
-    await pressButton(t('common.close'))
-    await page.getByRole('radio', { name: t('map.views.walls') }).click()
-    await captureScreen('map-wall-studs')
+        await pressButton(t('common.close'))
+        await page.getByRole('radio', { name: t('map.views.walls') }).click()
+        await captureScreen('map-wall-studs')
 
-    await clickCanvasElement(page, 'marker-4')
-    await captureScreen('map-wall-powered-line')
+        await clickCanvasElement(page, 'marker-4')
+        await captureScreen('map-wall-powered-line')
 
-    await page.getByRole('radio', { name: t('measure.walls.west') }).click()
-    await captureScreen('map-wall-approximate')
+        await page.getByRole('radio', { name: t('measure.walls.west') }).click()
+        await captureScreen('map-wall-approximate')
 
-    await page.getByRole('radio', { name: t('measure.walls.east') }).click()
-    await captureScreen('map-wall-empty')
-})
+        await page.getByRole('radio', { name: t('measure.walls.east') }).click()
+        await captureScreen('map-wall-empty')
+    },
+)
 
 test('many points in inches', async ({ page, t, launchApp, captureScreen }) => {
     await launchApp({

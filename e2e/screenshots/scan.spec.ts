@@ -23,33 +23,37 @@ async function pauseClock(page: Page) {
 
 test.beforeEach(({ page }) => page.clock.install())
 
-test('Scan readings', async ({
-    page,
-    t,
-    launchApp,
-    pressButton,
-    playScenario,
-    captureScreen,
-}) => {
-    await launchApp({
-        controls: { sensorScenario: 'rest', subscription: 'active' },
-    })
-    await pauseClock(page)
-    await playScenario('offset-4-ut', 1500)
-    await captureScreen('scan-low')
-    await playScenario('steel-approach', 2300)
-    await captureScreen('scan-medium')
-    await playScenario('screw-stop', 10_000)
-    await expect(page.getByText(t('scan.bands.strong'))).toBeVisible()
-    await captureScreen('scan-strong')
-    await playScenario('rest', 1500)
-    await captureScreen('scan-peak-held')
-    await pressButton(t('scan.mute'))
-    await playScenario('screw-pass', 1300)
-    await captureScreen('scan-muted')
-    await playScenario('cable-60-hz', 2000)
-    await captureScreen('scan-metal-pulsing')
-})
+test(
+    'Scan readings',
+    { tag: '@store' },
+    async ({
+        page,
+        t,
+        launchApp,
+        pressButton,
+        playScenario,
+        captureScreen,
+    }) => {
+        await launchApp({
+            controls: { sensorScenario: 'rest', subscription: 'active' },
+        })
+        await pauseClock(page)
+        await playScenario('offset-4-ut', 1500)
+        await captureScreen('scan-low')
+        await playScenario('steel-approach', 2300)
+        await captureScreen('scan-medium')
+        await playScenario('screw-stop', 10_000)
+        await expect(page.getByText(t('scan.bands.strong'))).toBeVisible()
+        await captureScreen('scan-strong')
+        await playScenario('rest', 1500)
+        await captureScreen('scan-peak-held')
+        await pressButton(t('scan.mute'))
+        await playScenario('screw-pass', 1300)
+        await captureScreen('scan-muted')
+        await playScenario('cable-60-hz', 2000)
+        await captureScreen('scan-metal-pulsing')
+    },
+)
 
 test('Scan in Wire mode', async ({
     page,
@@ -136,12 +140,12 @@ test('Calibration errors', async ({
         sensorPermission: 'granted',
         sensorScenario: 'interference',
     })
-    await pressButton(t('calibration.tryAgain'))
+    await pressButton(t('common.retry'))
     await page.getByText(t('calibration.errors.interference.title')).waitFor()
     await captureScreen('calibration-interference')
 
     await setControls({ sensorScenario: 'stalled' })
-    await pressButton(t('calibration.tryAgain'))
+    await pressButton(t('common.retry'))
     await page.getByText(t('calibration.errors.tooFewSamples.title')).waitFor()
     await captureScreen('calibration-no-readings')
 })
