@@ -1,10 +1,11 @@
-import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
-import { Dialog, Portal } from 'react-native-paper'
+import { Dialog } from 'react-native-paper'
+import { useAppTheme } from '../theme/theme'
 import { ActionButton } from './ActionButton'
+import { AppModal } from './AppModal'
 import { InlineMessage } from './InlineMessage'
 import { SecondaryText } from './SecondaryText'
 
@@ -38,55 +39,55 @@ export function AppDialog({
     children,
 }: Props): ReactNode {
     const { t } = useTranslation()
+    const { colors } = useAppTheme()
     const keyboardHeight = useKeyboardState((state) => state.height)
-    const isFocused = useIsFocused()
-
-    // A portal would cover a screen that opens on top, such as the Paywall.
-    if (!isFocused) {
-        return null
-    }
+    const isBusy = confirm?.isBusy
 
     return (
-        <Portal>
-            <Dialog
-                visible
-                dismissable={!confirm?.isBusy && !isBackdropInert}
-                dismissableBackButton={!confirm?.isBusy}
-                onDismiss={onDismiss}
-                style={[styles.dialog, { marginBottom: keyboardHeight + 24 }]}
+        <AppModal
+            dismissable={!isBusy && !isBackdropInert}
+            dismissableBackButton
+            // Paper calls `onDismiss` for VoiceOver's escape gesture even if `dismissable` is false.
+            onDismiss={isBusy ? undefined : onDismiss}
+            contentContainerStyle={[
+                styles.dialog,
+                {
+                    backgroundColor: colors.surfaceContainerHigh,
+                    marginBottom: keyboardHeight + 24,
+                },
+            ]}
+        >
+            <Dialog.Title maxFontSizeMultiplier={1.3} style={styles.title}>
+                {title}
+            </Dialog.Title>
+            <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
             >
-                <Dialog.Title>{title}</Dialog.Title>
-                <ScrollView
-                    alwaysBounceVertical={false}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                >
-                    {description !== undefined && (
-                        <SecondaryText>{description}</SecondaryText>
-                    )}
-                    {children}
-                    {error !== undefined && <InlineMessage text={error} />}
-                </ScrollView>
-                <View style={styles.actions}>
+                {description !== undefined && (
+                    <SecondaryText>{description}</SecondaryText>
+                )}
+                {children}
+                {error !== undefined && <InlineMessage text={error} />}
+            </ScrollView>
+            <View style={styles.actions}>
+                <ActionButton
+                    variant="text"
+                    label={dismissLabel ?? t('common.cancel')}
+                    isDisabled={isBusy}
+                    onPress={onDismiss}
+                />
+                {confirm && (
                     <ActionButton
-                        variant="text"
-                        label={dismissLabel ?? t('common.cancel')}
-                        isDisabled={confirm?.isBusy}
-                        onPress={onDismiss}
+                        variant={confirm.isDestructive ? 'destructive' : 'text'}
+                        label={confirm.label}
+                        isBusy={isBusy}
+                        onPress={confirm.onPress}
                     />
-                    {confirm && (
-                        <ActionButton
-                            variant={
-                                confirm.isDestructive ? 'destructive' : 'text'
-                            }
-                            label={confirm.label}
-                            isBusy={confirm.isBusy}
-                            onPress={confirm.onPress}
-                        />
-                    )}
-                </View>
-            </Dialog>
-        </Portal>
+                )}
+            </View>
+        </AppModal>
     )
 }
 
@@ -96,9 +97,10 @@ const styles = StyleSheet.create({
         width: '88%',
         maxWidth: 400,
         alignSelf: 'center',
-        marginHorizontal: 0,
         marginTop: 24,
+        borderRadius: 28,
     },
+    title: { marginTop: 24 },
     content: { gap: 16, paddingHorizontal: 24 },
     actions: {
         flexDirection: 'row',

@@ -9,13 +9,14 @@ import {
     type StyleProp,
     type ViewStyle,
 } from 'react-native'
-import { Icon, Modal, Portal, Text, TouchableRipple } from 'react-native-paper'
+import { Icon, Text, TouchableRipple } from 'react-native-paper'
 import type { RoomSummary } from '../domain/room'
 import { useRoomSelection } from '../hooks/useRoomSelection'
 import { useAppDispatch } from '../store/hooks'
 import { updateSettings } from '../store/settingsSlice'
 import { useAppTheme } from '../theme/theme'
 import { ActionButton } from './ActionButton'
+import { AppModal } from './AppModal'
 import { BottomPanel } from './BottomPanel'
 import { DropdownButton } from './DropdownButton'
 import { RoomThumbnail } from './RoomThumbnail'
@@ -70,43 +71,39 @@ export function RoomPicker({
                 style={style}
             />
             {isOpen && (
-                <Portal>
-                    <Modal
-                        visible
-                        overlayAccessibilityLabel={t('common.cancel')}
-                        onDismiss={closeList}
-                        style={styles.modal}
-                        contentContainerStyle={styles.sheet}
-                    >
-                        <BottomPanel style={styles.panel}>
-                            <Text
-                                role="heading"
-                                variant="titleLarge"
-                                style={styles.title}
-                            >
-                                {t('savePoint.picker.title')}
-                            </Text>
-                            <FlatList
-                                role="radiogroup"
-                                data={rooms}
-                                keyExtractor={({ room }) => room.id}
-                                renderItem={({ item }) => (
-                                    <RoomOption
-                                        summary={item}
-                                        isSelected={item === selectedRoom}
-                                        onSelect={selectRoom}
-                                    />
-                                )}
-                            />
-                            <ActionButton
-                                variant="tonal"
-                                icon="plus"
-                                label={t('rooms.newRoom')}
-                                onPress={createRoom}
-                            />
-                        </BottomPanel>
-                    </Modal>
-                </Portal>
+                <AppModal
+                    onDismiss={closeList}
+                    style={styles.modal}
+                    contentContainerStyle={styles.sheet}
+                >
+                    <BottomPanel style={styles.panel}>
+                        <Text
+                            role="heading"
+                            variant="titleLarge"
+                            style={styles.title}
+                        >
+                            {t('savePoint.picker.title')}
+                        </Text>
+                        <FlatList
+                            role="radiogroup"
+                            data={rooms}
+                            keyExtractor={({ room }) => room.id}
+                            renderItem={({ item }) => (
+                                <RoomOption
+                                    summary={item}
+                                    isSelected={item === selectedRoom}
+                                    onSelect={selectRoom}
+                                />
+                            )}
+                        />
+                        <ActionButton
+                            variant="tonal"
+                            icon="plus"
+                            label={t('rooms.newRoom')}
+                            onPress={createRoom}
+                        />
+                    </BottomPanel>
+                </AppModal>
             )}
         </>
     )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Text, TextInput, type TextInputProps } from 'react-native-paper'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useAppTheme } from '../theme/theme'
 
 export interface TextFieldProps extends Omit<
@@ -24,7 +25,7 @@ export function TextField({
     backgroundColor,
     style,
     ...inputProps
-}: TextFieldProps): ReactNode {
+}: Readonly<TextFieldProps>): ReactNode {
     const { colors } = useAppTheme()
     return (
         <View style={style}>
@@ -45,16 +46,27 @@ export function TextField({
                 }}
                 {...inputProps}
             />
-            {error !== undefined && (
-                <Text
-                    role="alert"
-                    variant="bodySmall"
-                    style={[styles.error, { color: colors.error }]}
-                >
-                    {error}
-                </Text>
-            )}
+            {error !== undefined && <ErrorText text={error} />}
         </View>
+    )
+}
+
+interface ErrorTextProps {
+    readonly text: string
+}
+
+function ErrorText({ text }: ErrorTextProps): ReactNode {
+    const color = useAppTheme().colors.error
+    useAnnouncement(text)
+
+    return (
+        <Text
+            role="alert"
+            variant="bodySmall"
+            style={[styles.error, { color }]}
+        >
+            {text}
+        </Text>
     )
 }
 

@@ -6,7 +6,7 @@ import {
     ThemeProvider,
 } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Portal } from 'react-native-paper'
+import { ModalHost } from '../../context/ModalHost'
 import { PeakHoldProvider } from '../../context/PeakHoldProvider'
 import { SnackbarProvider } from '../../context/SnackbarProvider'
 import { useAppSelector } from '../../store/hooks'
@@ -25,13 +25,13 @@ export function RootNavigator(): ReactNode {
             }}
         >
             {/* Dialogs and menus render in this host: inside the app's providers and above the snackbar. */}
-            <Portal.Host>
+            <ModalHost>
                 <SnackbarProvider>
                     <PeakHoldProvider>
                         <RootStack />
                     </PeakHoldProvider>
                 </SnackbarProvider>
-            </Portal.Host>
+            </ModalHost>
         </ThemeProvider>
     )
 }

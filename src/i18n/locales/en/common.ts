@@ -1,14 +1,19 @@
 export const common = {
     back: 'Back',
     close: 'Close',
+    dismissDialog: 'Dismiss dialog',
     cancel: 'Cancel',
     save: 'Save',
+    share: 'Share',
     delete: 'Delete',
     deleteFailed: 'Could not delete. Try again.',
     undo: 'Undo',
     retry: 'Retry',
     loading: 'Loading',
     openSettings: 'Open settings',
+    openSettingsFailed:
+        'Could not open the settings. Open them from your home screen.',
+    goToScan: 'Go to Scan',
     disclaimer: 'Estimate only. Check with a certified tool before drilling.',
     tabs: { scan: 'Scan', rooms: 'Rooms', settings: 'Settings' },
     discard: {
