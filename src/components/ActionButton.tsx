@@ -64,9 +64,7 @@ export function ActionButton({
             <View style={styles.content}>
                 {isBusy && <ActivityIndicator size={18} color={color} />}
                 {!isBusy && iconName !== undefined && (
-                    <View testID={isLocked ? 'lock-icon' : undefined}>
-                        <Icon source={iconName} size={18} color={color} />
-                    </View>
+                    <Icon source={iconName} size={18} color={color} />
                 )}
                 <Text
                     variant="labelLarge"

@@ -5,7 +5,7 @@ import { useAppTheme } from '../theme/theme'
 
 interface Props extends Pick<
     IconButtonProps,
-    'icon' | 'mode' | 'disabled' | 'iconColor' | 'containerColor'
+    'icon' | 'disabled' | 'iconColor' | 'containerColor'
 > {
     /** The name that a screen reader announces. */
     readonly label: string
@@ -13,7 +13,10 @@ interface Props extends Pick<
 }
 
 /** An icon button with a 48 pt touch target. */
-export function IconAction({ label, ...buttonProps }: Props): ReactNode {
+export function IconAction({
+    label,
+    ...buttonProps
+}: Readonly<Props>): ReactNode {
     const { colors } = useAppTheme()
     return (
         <IconButton

@@ -32,7 +32,7 @@ export function StudShapes(): ReactNode {
     return [61, 171, 281].map((x) => (
         <G key={x}>
             <Rect
-                x={x - 15}
+                transform={`translate(${x - 15} 0)`}
                 width={30}
                 height={HEIGHT}
                 fill={colors.primary}
@@ -78,8 +78,7 @@ export function PhoneShape({
             strokeLinejoin="round"
         >
             <Rect
-                x={-32}
-                y={-52}
+                transform="translate(-32 -52)"
                 width={64}
                 height={104}
                 rx={12}

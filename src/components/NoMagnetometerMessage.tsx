@@ -18,7 +18,9 @@ export function NoMagnetometerMessage(): ReactNode {
                 variant="tonal"
                 label={t('scan.noMagnetometer.viewRooms')}
                 onPress={() => {
-                    if (router.canDismiss()) router.dismissAll()
+                    if (router.canDismiss()) {
+                        router.dismissAll()
+                    }
                     router.navigate('/rooms')
                 }}
             />

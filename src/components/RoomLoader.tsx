@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { RoomDetail } from '../domain/room'
 import { useGetRoomQuery } from '../store/roomsApi'
 import { ActionButton } from './ActionButton'
-import { QueryFallbackScreen } from './QueryFallbackScreen'
+import { QueryFallback } from './QueryFallback'
 import { Screen } from './Screen'
 import { StatusMessage } from './StatusMessage'
 
@@ -20,7 +20,11 @@ export function RoomLoader({ roomId, children }: Props): ReactNode {
     const query = useGetRoomQuery(roomId)
 
     if (query.currentData === undefined) {
-        return <QueryFallbackScreen query={query} />
+        return (
+            <Screen>
+                <QueryFallback query={query} />
+            </Screen>
+        )
     }
     if (query.currentData === null) {
         return (

@@ -141,7 +141,7 @@ export function RoomPlan({
         zoom.animateTransform(revealPosition(transform, target, viewport))
     }
 
-    function handleTap(position: CanvasPosition): void {
+    function reportTap(position: CanvasPosition): void {
         onTap({
             position: unprojectPosition(layout.projection, position),
             marker: findTappedMarker(layout.markers, position),
@@ -159,7 +159,7 @@ export function RoomPlan({
                 style={styles.fill}
             >
                 {width > 0 && (
-                    <ZoomableCanvas zoom={zoom} size={size} onTap={handleTap}>
+                    <ZoomableCanvas zoom={zoom} size={size} onTap={reportTap}>
                         <PlanOutline
                             layout={layout}
                             highlightedWallLabel={activeLocation?.wallLabel}

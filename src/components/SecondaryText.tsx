@@ -11,7 +11,7 @@ export function SecondaryText({
     isCentered,
     style,
     ...textProps
-}: Props): ReactNode {
+}: Readonly<Props>): ReactNode {
     const { colors } = useAppTheme()
     return (
         <Text

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { useAppTheme } from '../theme/theme'
 import { IconCircle, type IconTone } from './IconCircle'
+import { SecondaryText } from './SecondaryText'
 
 interface Props {
     readonly icon: string
@@ -21,7 +21,6 @@ export function StatusMessage({
     description,
     children,
 }: Props): ReactNode {
-    const { colors } = useAppTheme()
     return (
         <ScrollView
             alwaysBounceVertical={false}
@@ -32,12 +31,9 @@ export function StatusMessage({
             <Text role="heading" variant="headlineSmall" style={styles.title}>
                 {title}
             </Text>
-            <Text
-                variant="bodyMedium"
-                style={[styles.description, { color: colors.onSurfaceVariant }]}
-            >
+            <SecondaryText isCentered style={styles.description}>
                 {description}
-            </Text>
+            </SecondaryText>
             <View style={styles.actions}>{children}</View>
         </ScrollView>
     )
@@ -51,6 +47,6 @@ const styles = StyleSheet.create({
         padding: 24,
     },
     title: { marginTop: 20, textAlign: 'center' },
-    description: { maxWidth: 320, marginTop: 8, textAlign: 'center' },
+    description: { maxWidth: 320, marginTop: 8 },
     actions: { minWidth: 144, maxWidth: '100%', gap: 8, marginTop: 24 },
 })

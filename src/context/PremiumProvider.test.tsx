@@ -83,39 +83,39 @@ describe('the gate', () => {
     })
 
     it('opens no Paywall when the user leaves while the store is slow', async () => {
-        const view = await launchWithSlowStore()
-        await view.pressButton('New room')
-        await view.openTab('Settings')
+        const app = await launchWithSlowStore()
+        await app.pressButton('New room')
+        await app.openTab('Settings')
 
         await advanceTime(2000)
 
-        expect(view.getPathname()).toBe('/settings')
+        expect(app.getPathname()).toBe('/settings')
     })
 
     it('trusts the cache offline until expiresAt', async () => {
-        const view = await launchOffline('/rooms', HOUR_MS)
+        const app = await launchOffline('/rooms', HOUR_MS)
 
-        await view.pressButton('New room')
+        await app.pressButton('New room')
 
-        expect(view.getPathname()).toBe('/room/new')
+        expect(app.getPathname()).toBe('/room/new')
     })
 
     it('blocks an action as soon as the clock passes expiresAt', async () => {
-        const view = await launchOffline('/rooms', HOUR_MS)
+        const app = await launchOffline('/rooms', HOUR_MS)
         jest.setSystemTime(Date.now() + HOUR_MS)
 
-        await view.pressButton('New room')
+        await app.pressButton('New room')
 
         expect(screen.getByText('Keep what you find')).toBeOnTheScreen()
     })
 
     it('keeps blocking when the clock is set back after the expiry', async () => {
-        const view = await launchOffline('/rooms', -HOUR_MS)
+        const app = await launchOffline('/rooms', -HOUR_MS)
         jest.setSystemTime(Date.now() - 2 * HOUR_MS)
 
-        await view.pressButton('New room')
+        await app.pressButton('New room')
 
-        expect(view.getPathname()).toBe('/paywall')
+        expect(app.getPathname()).toBe('/paywall')
     })
 
     it('skips the Paywall when the store has renewed an expired subscription', async () => {
@@ -169,10 +169,10 @@ describe('PremiumRoute', () => {
     })
 
     it('shows the screen when a payment completes after the Paywall has closed', async () => {
-        const view = await renderApp({ url: '/room/new' })
-        await view.pressButton('Close')
+        const app = await renderApp({ url: '/room/new' })
+        await app.pressButton('Close')
 
-        await view.setControls({ subscription: 'active' })
+        await app.setControls({ subscription: 'active' })
         await advanceTime(200)
 
         expect(screen.getByLabelText('Name')).toBeOnTheScreen()
@@ -204,36 +204,36 @@ describe('the cached entitlement', () => {
     })
 
     it('is refreshed on foreground', async () => {
-        const view = await launchOffline('/terms', HOUR_MS)
-        await view.setControls({
+        const app = await launchOffline('/terms', HOUR_MS)
+        await app.setControls({
             appState: 'background',
-            storeResponse: 'success',
+            storeResponse: 'ok',
         })
 
-        await view.setControls({ appState: 'active' })
+        await app.setControls({ appState: 'active' })
         await advanceTime(100)
 
-        expect(view.getState().entitlement.active).toBe(false)
+        expect(app.getState().entitlement.active).toBe(false)
     })
 
     it('survives a restart without a connection', async () => {
-        const view = await renderApp({
+        const app = await renderApp({
             url: '/terms',
             controls: { subscription: 'active' },
         })
-        await view.setControls({ storeResponse: 'unreachable' })
+        await app.setControls({ storeResponse: 'unreachable' })
 
-        const { getState } = await restartApp(view, '/terms')
+        const { getState } = await restartApp(app, '/terms')
 
         expect(getState().entitlement.active).toBe(true)
     })
 
     it('survives "Delete all data"', async () => {
-        const view = await launchOffline('/settings', HOUR_MS)
-        await view.pressButton(/Delete all data/)
-        await view.pressButton('Delete everything')
+        const app = await launchOffline('/settings', HOUR_MS)
+        await app.pressButton(/Delete all data/)
+        await app.pressButton('Delete everything')
 
-        const { getState } = await restartApp(view)
+        const { getState } = await restartApp(app)
 
         expect(getState()).toMatchObject({
             settings: { safetyAcknowledged: false },

@@ -36,6 +36,8 @@ interface PremiumGate {
      * the current screen, and runs `action` if the Paywall closes with premium.
      */
     runPremiumAction: (action: PremiumAction) => void
+    /** Navigates to `path` as a premium action. */
+    openPremiumRoute: (path: string) => void
 }
 
 interface Props {
@@ -133,7 +135,13 @@ export function usePremiumGate(): PremiumGate {
         }
     }
 
-    return { isPremium, runPremiumAction }
+    function openPremiumRoute(path: string): void {
+        runPremiumAction(() => {
+            router.navigate(path)
+        })
+    }
+
+    return { isPremium, runPremiumAction, openPremiumRoute }
 }
 
 /** Settles the deferred action when the Paywall unmounts, whichever way the user leaves it. */

@@ -6,6 +6,7 @@ import {
     renderApp,
     setLayoutSize,
     type RenderedApp,
+    type RenderOptions,
 } from './renderApp'
 
 const VIEWFINDER_WIDTH = 300
@@ -24,9 +25,7 @@ const ROOM = buildRoom({
 })
 
 /** Opens Camera Spots from Scan, as a premium user over a strong source. */
-export async function openCameraSpots(
-    options: Parameters<typeof renderApp>[0] = {},
-) {
+export async function openCameraSpots(options: RenderOptions = {}) {
     const app = await renderApp({
         rooms: [ROOM],
         ...options,
@@ -65,7 +64,7 @@ export async function tapViewfinder(screenX: number, screenY: number) {
 }
 
 export async function saveSpotsToNorthWall(app: RenderedApp) {
-    await app.user.press(screen.getByRole('radio', { name: 'North' }))
+    await app.pressRadio('North')
     await app.pressButton('Save spot to room')
 }
 

@@ -22,7 +22,7 @@ import { createFakeServices, type FakeServices } from './createFakeServices'
 
 const TIME_STEP_MS = 100
 
-interface RenderOptions extends LaunchOptions {
+export interface RenderOptions extends LaunchOptions {
     url?: string
     services?: FakeServices
     /** Called on each React commit. */
@@ -104,6 +104,10 @@ async function mountApp(
         /** Presses the button `name`, and lets the work that it starts finish. */
         pressButton: async (name: string | RegExp) => {
             await user.press(await screen.findByRole('button', { name }))
+            await advanceTime(TIME_STEP_MS)
+        },
+        pressRadio: async (name: string | RegExp) => {
+            await user.press(await screen.findByRole('radio', { name }))
             await advanceTime(TIME_STEP_MS)
         },
         pressBackButton: async () => {

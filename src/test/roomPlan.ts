@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
-import { advanceTime, setLayoutSize, type RenderedApp } from './renderApp'
+import { advanceTime, setLayoutSize } from './renderApp'
 
 /** The canvas position of the north-west corner after `layOutPlan`. */
 const PLAN_ORIGIN = 38
@@ -27,9 +27,4 @@ export async function tapCanvas(gestureTestId: string, x: number, y: number) {
 export async function tapPlan(xCm: number, yCm: number) {
     await layOutPlan()
     await tapCanvas('plan-tap', PLAN_ORIGIN + xCm, PLAN_ORIGIN + yCm)
-}
-
-export async function pressRadio(app: RenderedApp, name: string | RegExp) {
-    await app.user.press(await screen.findByRole('radio', { name }))
-    await advanceTime(100)
 }

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native'
 import type { SensorScenarioName } from '../../dev/magnetometer.fake'
-import { advanceTime, renderApp, type RenderedApp } from './renderApp'
+import {
+    advanceTime,
+    renderApp,
+    type RenderedApp,
+    type RenderOptions,
+} from './renderApp'
 
 export const POWERED_LINE_LABEL = 'possible powered line (estimate)'
 
 /** Starts the app on Scan, with the phone at rest on an empty wall. */
-export async function renderScan(
-    options: Parameters<typeof renderApp>[0] = {},
-) {
+export async function renderScan(options: RenderOptions = {}) {
     const app = await renderApp({
         ...options,
         controls: { sensorScenario: 'rest', ...options.controls },

@@ -95,7 +95,7 @@ export function CreateBackupPanel(): ReactNode {
                 <ActionButton
                     variant="tonal"
                     icon="tray-arrow-down"
-                    label={t('backup.create.save')}
+                    label={t('common.save')}
                     accessibilityHint={t('backup.create.saveHint')}
                     isBusy={isSaving}
                     isDisabled={isEmpty || (isRunning && !isSaving)}
@@ -106,7 +106,7 @@ export function CreateBackupPanel(): ReactNode {
                 />
                 <ActionButton
                     icon="share-variant-outline"
-                    label={t('backup.create.share')}
+                    label={t('common.share')}
                     accessibilityHint={t('backup.create.shareHint')}
                     isDisabled={isEmpty || isRunning}
                     onPress={() => {

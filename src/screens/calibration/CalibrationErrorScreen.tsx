@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
+import { OpenSettingsButton } from '../../components/OpenSettingsButton'
 import { Screen } from '../../components/Screen'
 import { SecondaryText } from '../../components/SecondaryText'
 import { StatusMessage } from '../../components/StatusMessage'
-import { useServices } from '../../context/ServicesContext'
-import { useSnackbar } from '../../context/SnackbarProvider'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useAppSelector } from '../../store/hooks'
 import type { CalibrationError } from './useCalibration'
@@ -24,20 +23,12 @@ interface Props {
 
 export function CalibrationErrorScreen({ error, onRetry }: Props): ReactNode {
     const { t } = useTranslation()
-    const { system } = useServices()
-    const showSnackbar = useSnackbar()
     const hasCalibration = useAppSelector(
         (state) => state.calibration.current !== null,
     )
     const isDenied = error === 'permissionDenied'
     const title = t(`calibration.errors.${error}.title`)
     useAnnouncement(title)
-
-    function openSettings(): void {
-        system.openSettings().catch(() => {
-            showSnackbar(t('calibration.settingsFailed'))
-        })
-    }
 
     const footer = (
         <>
@@ -46,15 +37,10 @@ export function CalibrationErrorScreen({ error, onRetry }: Props): ReactNode {
                     {t('calibration.previousKept')}
                 </SecondaryText>
             )}
-            {isDenied && (
-                <ActionButton
-                    label={t('common.openSettings')}
-                    onPress={openSettings}
-                />
-            )}
+            {isDenied && <OpenSettingsButton />}
             <ActionButton
                 variant={isDenied ? 'tonal' : 'filled'}
-                label={t('calibration.tryAgain')}
+                label={t('common.retry')}
                 onPress={onRetry}
             />
         </>

@@ -131,7 +131,7 @@ describe('after a run', () => {
         await advanceTime(RUN_DURATION_MS)
         await app.setControls({ sensorScenario: 'rest' })
 
-        await app.pressButton('Try again')
+        await app.pressButton('Retry')
         await advanceTime(RUN_DURATION_MS)
 
         expect(

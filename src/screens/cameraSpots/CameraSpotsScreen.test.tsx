@@ -1,4 +1,4 @@
-import { describe, expect, it } from '@jest/globals'
+import { describe, expect, it, jest } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 import {
     layOutViewfinder,
@@ -180,6 +180,21 @@ describe('permission', () => {
         await openCameraSpots({ controls: { cameraPermission: 'blocked' } })
 
         expect(screen.queryByText('Ask again')).not.toBeOnTheScreen()
+    })
+
+    it('reports system settings that cannot be opened', async () => {
+        const app = await openCameraSpots({
+            controls: { cameraPermission: 'blocked' },
+        })
+        jest.spyOn(app.services.system, 'openSettings').mockRejectedValue(
+            new Error('No settings activity'),
+        )
+
+        await app.pressButton('Open settings')
+
+        expect(
+            screen.getByText(/^Could not open the settings/),
+        ).toBeOnTheScreen()
     })
 
     it('shows the preview on return from the system settings', async () => {

@@ -2,15 +2,14 @@ import { useIsFocused } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActionButton } from '../../components/ActionButton'
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard'
 import { Disclaimer } from '../../components/Disclaimer'
 import { IconAction } from '../../components/IconAction'
 import { MuteButton } from '../../components/MuteButton'
 import { NoMagnetometerMessage } from '../../components/NoMagnetometerMessage'
-import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
+import { QueryFallback } from '../../components/QueryFallback'
+import { RetryMessage } from '../../components/RetryMessage'
 import { Screen } from '../../components/Screen'
-import { StatusMessage } from '../../components/StatusMessage'
 import { useHasMagnetometer } from '../../hooks/useHasMagnetometer'
 import { useListRoomsQuery } from '../../store/roomsApi'
 import { PermissionMessage } from './PermissionMessage'
@@ -29,7 +28,11 @@ export function CameraSpotsScreen(): ReactNode {
     const [hasCameraFailed, setHasCameraFailed] = useState(false)
 
     if (permission === null || roomsQuery.data === undefined) {
-        return <QueryFallbackScreen query={roomsQuery} />
+        return (
+            <Screen>
+                <QueryFallback query={roomsQuery} />
+            </Screen>
+        )
     }
     if (!hasMagnetometer) {
         return (
@@ -51,20 +54,14 @@ export function CameraSpotsScreen(): ReactNode {
     if (hasCameraFailed) {
         return (
             <MessageScreen>
-                <StatusMessage
+                <RetryMessage
                     icon="camera-off-outline"
-                    tone="error"
                     title={t('camera.startFailed.title')}
                     description={t('camera.startFailed.description')}
-                >
-                    <ActionButton
-                        icon="refresh"
-                        label={t('common.retry')}
-                        onPress={() => {
-                            setHasCameraFailed(false)
-                        }}
-                    />
-                </StatusMessage>
+                    onRetry={() => {
+                        setHasCameraFailed(false)
+                    }}
+                />
             </MessageScreen>
         )
     }

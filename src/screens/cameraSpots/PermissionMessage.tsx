@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
+import { OpenSettingsButton } from '../../components/OpenSettingsButton'
 import { StatusMessage } from '../../components/StatusMessage'
-import { useServices } from '../../context/ServicesContext'
 import type { CameraPermission } from '../../services/camera'
 
 interface Props {
@@ -12,7 +12,6 @@ interface Props {
 
 export function PermissionMessage({ permission, onRequest }: Props): ReactNode {
     const { t } = useTranslation()
-    const { system } = useServices()
 
     if (permission === 'undetermined') {
         return (
@@ -34,11 +33,7 @@ export function PermissionMessage({ permission, onRequest }: Props): ReactNode {
             title={t('camera.permission.denied.title')}
             description={t('camera.permission.denied.description')}
         >
-            <ActionButton
-                icon="cog-outline"
-                label={t('common.openSettings')}
-                onPress={() => void system.openSettings()}
-            />
+            <OpenSettingsButton />
             {permission === 'denied' && (
                 <ActionButton
                     variant="text"

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react'
 import { Trans, useTranslation } from 'react-i18next'
 import { Text as NestedText, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { CompactGauge } from '../../components/CompactGauge'
 import { IconAction } from '../../components/IconAction'
 import { Panel } from '../../components/Panel'
 import { SecondaryText } from '../../components/SecondaryText'
@@ -10,6 +9,7 @@ import { getBand } from '../../domain/signal/strength'
 import type { Scanner } from '../../hooks/useScanner'
 import { useAppTheme } from '../../theme/theme'
 import { TABULAR_FIGURES } from '../../theme/typography'
+import { CompactGauge } from './CompactGauge'
 
 interface Props {
     readonly scanner: Scanner

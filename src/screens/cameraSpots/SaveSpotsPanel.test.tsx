@@ -40,7 +40,7 @@ describe('saving', () => {
         const app = await openCameraSpots()
         await tapViewfinder(0.5, 0.5)
 
-        await app.user.press(screen.getByRole('radio', { name: 'North' }))
+        await app.pressRadio('North')
 
         expect(screen.getByText(/^Distances assume/)).toBeOnTheScreen()
     })

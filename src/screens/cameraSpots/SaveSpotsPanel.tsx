@@ -35,8 +35,8 @@ export function SaveSpotsPanel({ draft, rooms }: Props): ReactNode {
                 <>
                     <FeatureRow
                         icon="floor-plan"
-                        title={t('camera.noRooms.title')}
-                        description={t('camera.noRooms.description')}
+                        title={t('rooms.empty.title')}
+                        description={t('camera.noRoomsDescription')}
                     />
                     <View style={styles.actions}>
                         <ActionButton

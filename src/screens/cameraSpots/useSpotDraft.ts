@@ -4,6 +4,7 @@ import { usePeakHold } from '../../context/PeakHoldProvider'
 import { useServices } from '../../context/ServicesContext'
 import type { CapturedReading } from '../../domain/room'
 import { useExclusiveAction } from '../../hooks/useExclusiveAction'
+import { ignoreCleanupFailure } from '../../operations/snapshots'
 import type { ImageFile } from '../../services/images'
 
 export type DraftSpot = Spot & CapturedReading & { id: string }
@@ -41,8 +42,7 @@ export function useSpotDraft(): SpotDraft {
     useEffect(
         () => () => {
             if (snapshot) {
-                // The next start deletes a temporary file that remains.
-                files.deleteFile(snapshot.uri).catch(() => undefined)
+                void ignoreCleanupFailure(files.deleteFile(snapshot.uri))
             }
         },
         [files, snapshot],

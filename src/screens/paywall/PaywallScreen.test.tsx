@@ -10,11 +10,11 @@ function renderPaywall(controls: Record<string, string> = {}) {
 
 /** Opens the Paywall from Settings, and applies `storeResponse` after the plans have loaded. */
 async function openPaywall(storeResponse: string) {
-    const view = await renderApp({ url: '/settings' })
-    await view.pressButton(/Free plan/)
+    const app = await renderApp({ url: '/settings' })
+    await app.pressButton(/Free plan/)
     await advanceTime(100)
-    await view.setControls({ storeResponse })
-    return view
+    await app.setControls({ storeResponse })
+    return app
 }
 
 describe('plans', () => {
@@ -60,7 +60,7 @@ describe('plans', () => {
         const { pressButton, setControls } = await renderPaywall({
             storeResponse: 'unreachable',
         })
-        await setControls({ storeResponse: 'success' })
+        await setControls({ storeResponse: 'ok' })
 
         await pressButton('Retry')
 
@@ -90,12 +90,12 @@ describe('plans', () => {
 
 describe('purchase', () => {
     it('stores the entitlement of the selected plan', async () => {
-        const view = await openPaywall('success')
-        await view.user.press(screen.getByRole('radio', { name: /^Monthly/ }))
+        const app = await openPaywall('ok')
+        await app.pressRadio(/^Monthly/)
 
-        await view.pressButton('Subscribe')
+        await app.pressButton('Subscribe')
 
-        expect(view.getState().entitlement).toMatchObject({
+        expect(app.getState().entitlement).toMatchObject({
             active: true,
             plan: 'monthly',
             inTrial: false,
@@ -103,27 +103,27 @@ describe('purchase', () => {
     })
 
     it('closes the Paywall', async () => {
-        const view = await openPaywall('success')
+        const app = await openPaywall('ok')
 
-        await view.pressButton('Start free trial')
+        await app.pressButton('Start free trial')
 
-        expect(view.getPathname()).toBe('/settings')
+        expect(app.getPathname()).toBe('/settings')
     })
 
     it('buys once on a double tap', async () => {
-        const view = await openPaywall('slow')
-        const purchase = jest.spyOn(view.services.billing, 'purchase')
+        const app = await openPaywall('slow')
+        const purchase = jest.spyOn(app.services.billing, 'purchase')
 
-        await view.pressButton('Start free trial')
-        await view.pressButton('Start free trial')
+        await app.pressButton('Start free trial')
+        await app.pressButton('Start free trial')
 
         expect(purchase).toHaveBeenCalledTimes(1)
     })
 
     it('disables the controls until the store answers', async () => {
-        const view = await openPaywall('slow')
+        const app = await openPaywall('slow')
 
-        await view.pressButton('Start free trial')
+        await app.pressButton('Start free trial')
 
         expect(
             screen.getByRole('button', {
@@ -136,8 +136,8 @@ describe('purchase', () => {
     })
 
     it('reports an unreachable store after 15 s', async () => {
-        const view = await openPaywall('successAfterTimeout')
-        await view.pressButton('Start free trial')
+        const app = await openPaywall('successAfterTimeout')
+        await app.pressButton('Start free trial')
 
         await advanceTime(15_000)
 
@@ -145,45 +145,45 @@ describe('purchase', () => {
     })
 
     it('grants premium on an answer after the timeout, with the Paywall closed', async () => {
-        const view = await openPaywall('successAfterTimeout')
-        await view.pressButton('Start free trial')
+        const app = await openPaywall('successAfterTimeout')
+        await app.pressButton('Start free trial')
         await advanceTime(15_000)
-        await view.pressButton('Close')
+        await app.pressButton('Close')
 
         await advanceTime(5000)
 
-        expect(view.getState().entitlement.active).toBe(true)
+        expect(app.getState().entitlement.active).toBe(true)
     })
 
     it('grants premium when a pending payment completes, with the Paywall closed', async () => {
-        const view = await openPaywall('pending')
-        await view.pressButton('Start free trial')
-        await view.pressButton('Close')
+        const app = await openPaywall('pending')
+        await app.pressButton('Start free trial')
+        await app.pressButton('Close')
 
-        await view.setControls({ subscription: 'active' })
+        await app.setControls({ subscription: 'active' })
 
-        expect(view.getState().entitlement.active).toBe(true)
+        expect(app.getState().entitlement.active).toBe(true)
     })
 
     it('links to the store when the subscription is suspended', async () => {
-        const view = await openPaywall('suspended')
-        await view.pressButton('Start free trial')
+        const app = await openPaywall('suspended')
+        await app.pressButton('Start free trial')
 
-        await view.pressButton('Manage subscription')
+        await app.pressButton('Manage subscription')
 
-        expect(view.services.system.openedUrls).toEqual([
+        expect(app.services.system.openedUrls).toEqual([
             'https://store.example/subscriptions',
         ])
     })
 
     it('leaves the Terms open when premium starts behind them', async () => {
-        const view = await openPaywall('pending')
-        await view.pressButton('Terms')
+        const app = await openPaywall('pending')
+        await app.pressButton('Terms')
 
-        await view.setControls({ subscription: 'active' })
+        await app.setControls({ subscription: 'active' })
         await advanceTime(200)
 
-        expect(view.getPathname()).toBe('/terms')
+        expect(app.getPathname()).toBe('/terms')
     })
 })
 
@@ -196,38 +196,38 @@ describe.each([
     ['Restore', 'unreachable', UNREACHABLE_MESSAGE],
 ])('"%s" when storeResponse is %s', (buttonName, storeResponse, message) => {
     it('shows the reason inline', async () => {
-        const view = await openPaywall(storeResponse)
+        const app = await openPaywall(storeResponse)
 
-        await view.pressButton(buttonName)
+        await app.pressButton(buttonName)
 
         expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen()
     })
 
     it('leaves the entitlement unchanged', async () => {
-        const view = await openPaywall(storeResponse)
-        const { entitlement } = view.getState()
+        const app = await openPaywall(storeResponse)
+        const { entitlement } = app.getState()
 
-        await view.pressButton(buttonName)
+        await app.pressButton(buttonName)
 
-        expect(view.getState().entitlement).toEqual(entitlement)
+        expect(app.getState().entitlement).toEqual(entitlement)
     })
 })
 
 describe('restore', () => {
     it('stores the subscription of the store account', async () => {
-        const view = await openPaywall('unreachable')
-        await view.setControls({ subscription: 'active' })
-        await view.setControls({ storeResponse: 'success' })
+        const app = await openPaywall('unreachable')
+        await app.setControls({ subscription: 'active' })
+        await app.setControls({ storeResponse: 'ok' })
 
-        await view.pressButton('Restore')
+        await app.pressButton('Restore')
 
-        expect(view.getState().entitlement.active).toBe(true)
+        expect(app.getState().entitlement.active).toBe(true)
     })
 
     it('reports an account without a subscription', async () => {
-        const view = await openPaywall('success')
+        const app = await openPaywall('ok')
 
-        await view.pressButton('Restore')
+        await app.pressButton('Restore')
 
         expect(
             screen.getByText(/no active subscription to restore/),

@@ -1,15 +1,16 @@
 import { describe, expect, it } from '@jest/globals'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, renderApp } from '../../test/renderApp'
+import {
+    advanceTime,
+    renderApp,
+    type RenderOptions,
+} from '../../test/renderApp'
 import { playScenario, POWERED_LINE_LABEL } from '../../test/scanScreen'
 
 const SENSOR_POSITION = { x: 0.5, y: 0.5 }
 const FIRST_USE = { settings: { sensorPosition: null } }
 
-function renderPinpoint({
-    controls,
-    ...options
-}: Parameters<typeof renderApp>[0] = {}) {
+function renderPinpoint({ controls, ...options }: RenderOptions = {}) {
     return renderApp({
         url: '/pinpoint',
         settings: { sensorPosition: SENSOR_POSITION },

@@ -5,7 +5,7 @@ import type { LaunchOptions } from '../../../dev/launchOptions'
 import { getRoom } from '../../operations/rooms'
 import { advanceTime, renderApp, type RenderedApp } from '../../test/renderApp'
 import { fillFields, fillRectangle } from '../../test/roomEditor'
-import { pressRadio, tapPlan } from '../../test/roomPlan'
+import { tapPlan } from '../../test/roomPlan'
 
 const EDIT_URL = '/room/kitchen/point/kitchen-point-1'
 const OPTIONS: LaunchOptions = {
@@ -63,7 +63,7 @@ describe('choosing the room', () => {
         await fillFields({ 'Note (optional)': 'Screw' })
         await app.pressButton('Room: Study')
 
-        await pressRadio(app, 'Kitchen')
+        await app.pressRadio('Kitchen')
         await tapPlan(300, 0)
         await app.pressButton('Save point')
 
@@ -104,7 +104,7 @@ describe('saving a new point', () => {
     it('stores typed measurements without a tap', async () => {
         const app = await openForm()
         await app.pressButton(/Choose a wall/)
-        await pressRadio(app, 'East wall')
+        await app.pressRadio('East wall')
         await fillFields({ 'From left corner': '80' })
         await fillFields({ Height: '1.42 m' })
 
@@ -207,11 +207,7 @@ describe('validation', () => {
         ['Point outside room', 'From left corner', '450'],
         ['Enter a length', 'From left corner', ''],
         ['Enter 0 cm to 250 cm', 'Height', '260'],
-        [
-            'A note can have up to 500 characters',
-            'Note (optional)',
-            'x'.repeat(501),
-        ],
+        ['Use at most 500 characters', 'Note (optional)', 'x'.repeat(501)],
     ])('shows "%s" for an invalid "%s"', async (message, label, text) => {
         const app = await renderApp({
             ...OPTIONS,

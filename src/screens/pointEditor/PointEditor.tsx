@@ -80,7 +80,7 @@ export function PointEditor({
         )
     }
 
-    function handleTap({ position, pixelsPerCm }: PlanTap): void {
+    function movePointToTap({ position, pixelsPerCm }: PlanTap): void {
         // A tap that is meant to close the keyboard must not replace the distance that was just typed.
         if (keyboardHeight > 0) {
             Keyboard.dismiss()
@@ -109,7 +109,7 @@ export function PointEditor({
                     detail={detail}
                     draft={location && { location, reading, text: markerText }}
                     coveredHeight={coveredHeight}
-                    onTap={handleTap}
+                    onTap={movePointToTap}
                 />
                 {message !== null && (
                     <View

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
-import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
+import { QueryFallback } from '../../components/QueryFallback'
 import { NEW_ROOM_HREF } from '../../components/RoomPicker'
 import { Screen } from '../../components/Screen'
 import { StatusMessage } from '../../components/StatusMessage'
@@ -41,11 +41,11 @@ export function SavePointScreen(): ReactNode {
             <Screen navigation="close">
                 <StatusMessage
                     icon="radar"
-                    title={t('savePoint.noReading.title')}
+                    title={t('savePoint.noReading')}
                     description={t('map.noPoints.description')}
                 >
                     <ActionButton
-                        label={t('savePoint.noReading.action')}
+                        label={t('common.goToScan')}
                         onPress={() => {
                             router.dismissTo('/')
                         }}
@@ -55,7 +55,11 @@ export function SavePointScreen(): ReactNode {
         )
     }
     if (!roomsQuery.data) {
-        return <QueryFallbackScreen query={roomsQuery} />
+        return (
+            <Screen>
+                <QueryFallback query={roomsQuery} />
+            </Screen>
+        )
     }
     if (!selectedRoom) {
         return (

@@ -25,13 +25,13 @@ export function ReportActions({ file }: Props): ReactNode {
 
     function startExport(
         exportFile: (file: SharedFile) => Promise<void>,
-        failureText: string,
+        errorMessage: string,
     ): void {
         if (file === null) {
             return
         }
         const showFailure = (): void => {
-            showSnackbar(failureText)
+            showSnackbar(errorMessage)
         }
         runPremiumAction(() => {
             runExclusively(() => exportFile(file).catch(showFailure))
@@ -59,7 +59,7 @@ export function ReportActions({ file }: Props): ReactNode {
                 style={styles.button}
             />
             <ActionButton
-                label={t('report.preview.share')}
+                label={t('common.share')}
                 icon="share-variant-outline"
                 isLocked={!isPremium}
                 isDisabled={isDisabled}

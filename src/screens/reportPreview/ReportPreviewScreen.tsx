@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../components/ActionButton'
 import { LoadingIndicator } from '../../components/LoadingIndicator'
+import { RetryMessage } from '../../components/RetryMessage'
 import { RoomLoader } from '../../components/RoomLoader'
 import { Screen } from '../../components/Screen'
-import { StatusMessage } from '../../components/StatusMessage'
 import { usePremiumGate } from '../../context/PremiumProvider'
 import type { RoomDetail } from '../../domain/room'
 import { ReportActions } from './ReportActions'
@@ -21,29 +20,29 @@ function ReportPreview({ detail }: Props): ReactNode {
     const { runPremiumAction } = usePremiumGate()
     const { file, hasFailed, retryCreation } = useReportFile(detail)
 
-    return (
-        <Screen title={t('report.preview.title')} isEdgeToEdge={!hasFailed}>
-            {file && <ReportPages uri={file.uri} />}
-            {!file && !hasFailed && (
-                <LoadingIndicator label={t('report.preview.creating')} />
-            )}
-            {hasFailed && (
-                <StatusMessage
+    if (hasFailed) {
+        return (
+            <Screen title={t('report.preview.title')}>
+                <RetryMessage
                     icon="file-alert-outline"
-                    tone="error"
                     title={t('report.preview.failedTitle')}
                     description={t('report.preview.failedDescription')}
-                >
-                    <ActionButton
-                        label={t('common.retry')}
-                        icon="refresh"
-                        onPress={() => {
-                            runPremiumAction(retryCreation)
-                        }}
-                    />
-                </StatusMessage>
+                    onRetry={() => {
+                        runPremiumAction(retryCreation)
+                    }}
+                />
+            </Screen>
+        )
+    }
+
+    return (
+        <Screen isEdgeToEdge title={t('report.preview.title')}>
+            {file ? (
+                <ReportPages uri={file.uri} />
+            ) : (
+                <LoadingIndicator label={t('report.preview.creating')} />
             )}
-            {!hasFailed && <ReportActions file={file} />}
+            <ReportActions file={file} />
         </Screen>
     )
 }

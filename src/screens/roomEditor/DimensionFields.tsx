@@ -65,6 +65,5 @@ export function DimensionFields({ editor, fields }: Props): ReactNode {
 const styles = StyleSheet.create({
     container: { gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
     notice: { marginTop: 8, marginBottom: -8 },
-    addButton: { marginTop: 8 },
     hint: { paddingHorizontal: 16, paddingVertical: 4 },
 })

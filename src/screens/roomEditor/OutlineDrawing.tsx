@@ -102,13 +102,8 @@ export function OutlineDrawing({
                         strokeWidth={2}
                     />
                 )}
-                {labels.map(({ wallLabel, text, x, y, rotationDeg }) => (
-                    <CanvasText
-                        key={wallLabel}
-                        x={x}
-                        y={y}
-                        rotationDeg={rotationDeg}
-                    >
+                {labels.map(({ wallLabel, text, ...position }) => (
+                    <CanvasText key={wallLabel} {...position}>
                         {text}
                     </CanvasText>
                 ))}

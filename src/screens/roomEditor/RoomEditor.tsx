@@ -9,9 +9,9 @@ import {
     type DiscardChangesGuardHandle,
 } from '../../components/DiscardChangesGuard'
 import { Screen } from '../../components/Screen'
-import { usePremiumGate } from '../../context/PremiumProvider'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import type { RoomDetail } from '../../domain/room'
+import { useIsPremium } from '../../store/entitlementHooks'
 import { MethodTabs, type InputMethod } from './MethodTabs'
 import { PointConflictDialog } from './PointConflictDialog'
 import { isSameDraft } from './roomDraft'
@@ -30,7 +30,7 @@ interface Props {
 
 export function RoomEditor({ original, onSaved }: Props): ReactNode {
     const { t } = useTranslation()
-    const { isPremium } = usePremiumGate()
+    const isPremium = useIsPremium()
     const showSnackbar = useSnackbar()
     const guardRef = useRef<DiscardChangesGuardHandle>(null)
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)

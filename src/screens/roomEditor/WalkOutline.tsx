@@ -49,10 +49,10 @@ export function WalkOutline({
         { width, height },
         Math.min(MAX_PADDING, height / 5),
     )
-    const points = positions.map((position) =>
+    const canvasPositions = positions.map((position) =>
         projectPosition(projection, position),
     )
-    const userPoint = points[points.length - 1]
+    const userPosition = canvasPositions[canvasPositions.length - 1]
 
     return (
         <View
@@ -97,26 +97,28 @@ export function WalkOutline({
                         />
                     </G>
                     <Circle
-                        cx={userPoint.x}
-                        cy={userPoint.y}
+                        cx={userPosition.x}
+                        cy={userPosition.y}
                         r={18}
                         fill={colors.primary}
                         fillOpacity={0.2}
                     />
                     <Circle
-                        cx={userPoint.x}
-                        cy={userPoint.y}
+                        cx={userPosition.x}
+                        cy={userPosition.y}
                         r={7}
                         fill={colors.primary}
                     />
-                    {points.slice(0, cornerCount).map(({ x, y }, index) => (
-                        <G key={index} transform={`translate(${x} ${y})`}>
-                            <Circle r={10} fill={colors.primary} />
-                            <CanvasText isBold fill={colors.onPrimary}>
-                                {index + 1}
-                            </CanvasText>
-                        </G>
-                    ))}
+                    {canvasPositions
+                        .slice(0, cornerCount)
+                        .map(({ x, y }, index) => (
+                            <G key={index} transform={`translate(${x} ${y})`}>
+                                <Circle r={10} fill={colors.primary} />
+                                <CanvasText isBold fill={colors.onPrimary}>
+                                    {index + 1}
+                                </CanvasText>
+                            </G>
+                        ))}
                 </Svg>
             )}
         </View>

@@ -13,9 +13,7 @@ async function openWalkTab(controls: Record<string, string> = {}) {
         url: '/room/new',
         controls: { subscription: 'active', ...controls },
     })
-    await app.user.press(
-        await screen.findByRole('radio', { name: 'Walk the room' }),
-    )
+    await app.pressRadio('Walk the room')
     return app
 }
 
@@ -47,8 +45,8 @@ describe('walking a room', () => {
         },
     )
 
-    it.each(['denied', 'failing'])(
-        'counts steps when pedometer access is %s',
+    it.each(['denied', 'fails'])(
+        'counts steps with the pedometer state %s',
         async (pedometer) => {
             await walkWalls(await openWalkTab({ pedometer }), 0)
 
@@ -77,9 +75,7 @@ describe('walking a room', () => {
         const app = await openWalkTab()
         await walkWalls(app, 1)
 
-        await app.user.press(
-            screen.getByRole('radio', { name: 'Type lengths' }),
-        )
+        await app.pressRadio('Type lengths')
 
         expect(screen.getByText('Stop walking?')).toBeOnTheScreen()
     })

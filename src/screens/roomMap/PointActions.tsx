@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -17,16 +16,13 @@ export function PointActions({
     point: { id: pointId, roomId, pointNumber },
 }: Props): ReactNode {
     const { t } = useTranslation()
-    const router = useRouter()
     const showSnackbar = useSnackbar()
-    const { isPremium, runPremiumAction } = usePremiumGate()
+    const { isPremium, openPremiumRoute } = usePremiumGate()
     const [deletePoint] = useDeletePointMutation()
     const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
     function openEditor(): void {
-        runPremiumAction(() => {
-            router.navigate(`/room/${roomId}/point/${pointId}`)
-        })
+        openPremiumRoute(`/room/${roomId}/point/${pointId}`)
     }
 
     async function handleDelete(): Promise<void> {

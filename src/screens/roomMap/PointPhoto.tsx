@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { AppDialog } from '../../components/AppDialog'
-import { Snapshot } from '../../components/Snapshot'
 import { useServices } from '../../context/ServicesContext'
 import type { ScanPoint } from '../../domain/room'
+import { Snapshot } from './Snapshot'
 
 interface Props {
     readonly point: ScanPoint

@@ -1,12 +1,6 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-    AccessibilityInfo,
-    ScrollView,
-    StyleSheet,
-    View,
-    type ViewProps,
-} from 'react-native'
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native'
 import { Text } from 'react-native-paper'
 import { ChoiceChips } from '../../components/ChoiceChips'
 import { FigureRow } from '../../components/FigureRow'
@@ -15,6 +9,7 @@ import { PoweredLineLabel } from '../../components/PoweredLineLabel'
 import { SecondaryText } from '../../components/SecondaryText'
 import type { Corner, ScanPoint } from '../../domain/room'
 import { getBand } from '../../domain/signal/strength'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useAppTheme } from '../../theme/theme'
 import { DismissibleSheet } from './DismissibleSheet'
@@ -45,9 +40,7 @@ export function PointSheet({
 
     const heading = `${formatPointName(point)}, ${surfaceName}, ${position}`
 
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(heading)
-    }, [heading])
+    useAnnouncement(heading)
 
     const header = (
         <View
@@ -103,7 +96,7 @@ export function PointSheet({
                 <FigureRow figures={figures} />
                 <View style={styles.row}>
                     <PointPhoto point={point} />
-                    <View style={[styles.fill, styles.facts]}>
+                    <View style={[styles.fill, styles.details]}>
                         {point.note !== '' && (
                             <Text variant="bodyMedium">{point.note}</Text>
                         )}
@@ -127,5 +120,5 @@ const styles = StyleSheet.create({
     // The chips scroll to the sheet's edges.
     scrollView: { marginHorizontal: -16 },
     content: { gap: 8, paddingHorizontal: 16 },
-    facts: { gap: 4 },
+    details: { gap: 4 },
 })

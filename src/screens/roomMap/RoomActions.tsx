@@ -7,8 +7,8 @@ import { DeleteRoomDialog } from '../../components/DeleteRoomDialog'
 import { IconAction } from '../../components/IconAction'
 import { usePremiumGate } from '../../context/PremiumProvider'
 import type { RoomDetail } from '../../domain/room'
-import { useCsvExport } from '../../hooks/useCsvExport'
 import { OverflowMenu } from './OverflowMenu'
+import { useCsvExport } from './useCsvExport'
 
 /** Above this text size, a labelled export button would displace the room's name. */
 const MAX_BUTTON_FONT_SCALE = 1.15
@@ -23,19 +23,13 @@ export function RoomActions({ detail }: Props): ReactNode {
     const router = useRouter()
     const { fontScale } = useWindowDimensions()
     const exportCsv = useCsvExport()
-    const { isPremium, runPremiumAction } = usePremiumGate()
+    const { isPremium, openPremiumRoute } = usePremiumGate()
     const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
-
-    function openPremiumRoute(segment: 'report' | 'edit'): void {
-        runPremiumAction(() => {
-            router.navigate(`/room/${detail.room.id}/${segment}`)
-        })
-    }
 
     const exportProps = {
         label: t('map.exportPdf'),
         onPress: () => {
-            openPremiumRoute('report')
+            openPremiumRoute(`/room/${detail.room.id}/report`)
         },
     }
 
@@ -60,7 +54,7 @@ export function RoomActions({ detail }: Props): ReactNode {
                         title: t('map.menu.editRoom'),
                         icon: isPremium ? 'pencil-outline' : 'lock-outline',
                         onPress: () => {
-                            openPremiumRoute('edit')
+                            openPremiumRoute(`/room/${detail.room.id}/edit`)
                         },
                     },
                     {

@@ -4,13 +4,8 @@ import { buildRoom } from '../../../dev/demo/buildRoom'
 import { createDemoRooms } from '../../../dev/demo/demoRooms'
 import * as pointMarkerModule from '../../components/PointMarker'
 import { getRoom } from '../../operations/rooms'
-import {
-    advanceTime,
-    renderApp,
-    setLayoutSize,
-    type RenderedApp,
-} from '../../test/renderApp'
-import { layOutPlan, pressRadio, tapCanvas, tapPlan } from '../../test/roomPlan'
+import { advanceTime, renderApp, setLayoutSize } from '../../test/renderApp'
+import { layOutPlan, tapCanvas, tapPlan } from '../../test/roomPlan'
 
 const POINT_2_PATH = 'living-room?pointId=living-room-point-2'
 const PHOTO_POINT_PATH = 'living-room?pointId=living-room-point-5'
@@ -21,12 +16,6 @@ function renderMap(path: string, subscription = 'active') {
         rooms: createDemoRooms(),
         controls: { subscription },
     })
-}
-
-async function pressMenuItem(app: RenderedApp, name: string) {
-    await app.pressButton('More options')
-    await app.user.press(screen.getByRole('menuitem', { name }))
-    await advanceTime(300)
 }
 
 describe('Plan', () => {
@@ -77,7 +66,7 @@ describe('Plan', () => {
         const app = await renderMap('study')
         await tapPlan(151, 0)
 
-        await pressRadio(app, 'Point 5')
+        await app.pressRadio('Point 5')
 
         expect(
             screen.getByRole('heading', { name: /^Point 5/ }),
@@ -91,16 +80,6 @@ describe('Plan', () => {
 
         expect(screen.queryByText('Edit point')).not.toBeOnTheScreen()
     })
-
-    it('opens Scan with a room that has no points preselected', async () => {
-        const app = await renderMap('attic-bedroom')
-
-        await app.pressButton('Scan this room')
-
-        expect([app.getPathname(), app.getState().settings.lastRoomId]).toEqual(
-            ['/', 'attic-bedroom'],
-        )
-    })
 })
 
 describe('Walls', () => {
@@ -109,7 +88,7 @@ describe('Walls', () => {
         async (text) => {
             const app = await renderMap('study')
 
-            await pressRadio(app, 'Walls')
+            await app.pressRadio('Walls')
 
             expect(screen.getByText(text)).toBeOnTheScreen()
         },
@@ -117,17 +96,17 @@ describe('Walls', () => {
 
     it('warns that a wall without points may hold cables', async () => {
         const app = await renderMap('study')
-        await pressRadio(app, 'Walls')
+        await app.pressRadio('Walls')
 
-        await pressRadio(app, 'East wall, No points')
+        await app.pressRadio('East wall, No points')
 
         expect(screen.getByText(/cables can be anywhere/)).toBeOnTheScreen()
     })
 
     it('names the wall, whose chip may be scrolled out of view', async () => {
-        const app = await renderMap('living-room?pointId=living-room-point-5')
+        const app = await renderMap(PHOTO_POINT_PATH)
 
-        await pressRadio(app, 'Walls')
+        await app.pressRadio('Walls')
 
         expect(screen.getByText(/^West wall, 480\scm/)).toBeOnTheScreen()
     })
@@ -135,7 +114,7 @@ describe('Walls', () => {
     it('opens on the wall of the selected point', async () => {
         const app = await renderMap('study?pointId=study-point-6')
 
-        await pressRadio(app, 'Walls')
+        await app.pressRadio('Walls')
 
         expect(screen.getByRole('radio', { name: /^West wall/ })).toBeChecked()
     })
@@ -150,7 +129,7 @@ describe('Walls', () => {
                 }),
             ],
         })
-        await pressRadio(app, 'Walls')
+        await app.pressRadio('Walls')
         await setLayoutSize(
             screen.getByRole('img', { name: /^North wall/ }),
             360,
@@ -180,14 +159,14 @@ describe('Points', () => {
     ])('describes %s', async (_subject, name) => {
         const app = await renderMap('living-room')
 
-        await pressRadio(app, 'Points')
+        await app.pressRadio('Points')
 
         expect(screen.getByRole('button', { name })).toBeOnTheScreen()
     })
 
     it('opens the sheet of a pressed row', async () => {
         const app = await renderMap('living-room')
-        await pressRadio(app, 'Points')
+        await app.pressRadio('Points')
 
         await app.pressButton(/^Point 2/)
 
@@ -218,6 +197,14 @@ describe('the sheet of a point', () => {
         expect(screen.queryByText('Edit point')).not.toBeOnTheScreen()
     })
 
+    it('opens the Paywall for a lapsed user on Edit point', async () => {
+        const app = await renderMap(POINT_2_PATH, 'lapsed')
+
+        await app.pressButton('Edit point')
+
+        expect(app.getPathname()).toBe('/paywall')
+    })
+
     it('lets a lapsed user delete the point after a confirmation', async () => {
         const app = await renderMap(POINT_2_PATH, 'lapsed')
         await app.pressButton('Delete')
@@ -228,55 +215,6 @@ describe('the sheet of a point', () => {
         expect(detail?.points.map((point) => point.pointNumber)).toEqual([
             1, 3, 4, 5, 6,
         ])
-    })
-})
-
-describe('room actions', () => {
-    it('opens the report', async () => {
-        const app = await renderMap('study')
-
-        await app.pressButton('Export PDF')
-
-        expect(app.getPathname()).toBe('/room/study/report')
-    })
-
-    it('opens the Room Editor', async () => {
-        const app = await renderMap('study')
-
-        await pressMenuItem(app, 'Edit room')
-
-        expect(app.getPathname()).toBe('/room/study/edit')
-    })
-
-    it.each(['Export PDF', 'Edit point'])(
-        'opens the Paywall for a lapsed user on the button "%s"',
-        async (name) => {
-            const app = await renderMap(POINT_2_PATH, 'lapsed')
-
-            await app.pressButton(name)
-
-            expect(app.getPathname()).toBe('/paywall')
-        },
-    )
-
-    it.each(['Edit room', 'Export CSV'])(
-        'opens the Paywall for a lapsed user on the menu item "%s"',
-        async (name) => {
-            const app = await renderMap('study', 'lapsed')
-
-            await pressMenuItem(app, name)
-
-            expect(app.getPathname()).toBe('/paywall')
-        },
-    )
-
-    it('returns to the list after a lapsed user deletes the room', async () => {
-        const app = await renderMap('study', 'lapsed')
-        await pressMenuItem(app, 'Delete room')
-
-        await app.pressButton('Delete')
-
-        expect(app.getPathname()).toBe('/rooms')
     })
 })
 

@@ -5,10 +5,10 @@ import { FeatureRow } from '../../components/FeatureRow'
 import { FigureRow } from '../../components/FigureRow'
 import { InlineMessage } from '../../components/InlineMessage'
 import { SecondaryText } from '../../components/SecondaryText'
-import { usePremiumGate } from '../../context/PremiumProvider'
 import { computeAreaCm2 } from '../../domain/geometry/plan'
 import type { RoomDetail } from '../../domain/room'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useIsPremium } from '../../store/entitlementHooks'
 import { ScanRoomButton } from './ScanRoomButton'
 
 interface Props {
@@ -21,7 +21,7 @@ export function RoomOverview({
 }: Props): ReactNode {
     const { t } = useTranslation()
     const { formatArea, formatLength } = useFormatters()
-    const { isPremium } = usePremiumGate()
+    const isPremium = useIsPremium()
     const hasPoints = points.length > 0
 
     return (

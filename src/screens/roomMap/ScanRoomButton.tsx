@@ -25,7 +25,7 @@ export function ScanRoomButton({ roomId, variant }: Props): ReactNode {
         <ActionButton
             variant={variant}
             icon="radar"
-            label={t('map.noPoints.action')}
+            label={t('map.scanRoom')}
             onPress={openScan}
         />
     )

@@ -29,7 +29,7 @@ export function WallElevation({ layout, width, selection }: Props): ReactNode {
     const pathStyles = useElevationStyles()
     const row = layout.unknownHeightRow
 
-    function handleTap(position: CanvasPosition): void {
+    function selectTappedMarker(position: CanvasPosition): void {
         selection.selectMarker(findTappedMarker(layout.markers, position))
     }
 
@@ -38,7 +38,7 @@ export function WallElevation({ layout, width, selection }: Props): ReactNode {
         maxDistance: TOUCH_RADIUS,
         onActivate: ({ x, y }) => {
             'worklet'
-            scheduleOnRN(handleTap, { x, y })
+            scheduleOnRN(selectTappedMarker, { x, y })
         },
     })
 

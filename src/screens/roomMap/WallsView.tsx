@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ChoiceChips } from '../../components/ChoiceChips'
+import { listWallPoints } from '../../domain/geometry/pointLocation'
 import { computeWalls, type Wall } from '../../domain/geometry/walls'
 import type { RoomDetail, ScanPoint } from '../../domain/room'
 import { useFormatters } from '../../hooks/useFormatters'
@@ -15,9 +16,7 @@ function groupPointsByWall({
 }: RoomDetail): { wall: Wall; wallPoints: ScanPoint[] }[] {
     return computeWalls(corners).map((wall) => ({
         wall,
-        wallPoints: points.filter(
-            (point) => point.wallStartCornerId === wall.start.id,
-        ),
+        wallPoints: listWallPoints(wall, points),
     }))
 }
 

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next'
 import { computeFloorOffset } from '../../domain/geometry/floorOffset'
 import { findWallOffset } from '../../domain/geometry/pointLocation'
 import { computeWalls } from '../../domain/geometry/walls'
-import type { Corner, ScanPoint } from '../../domain/room'
+import {
+    isPositionApproximate,
+    type Corner,
+    type ScanPoint,
+} from '../../domain/room'
 import { useFormatters } from '../../hooks/useFormatters'
 
 interface PointDescription {
@@ -18,7 +22,7 @@ export function usePointDescription(
 ): PointDescription {
     const { t } = useTranslation()
     const { formatLength, formatWallName } = useFormatters()
-    const options = { isApproximate: point.positionSource !== 'typed' }
+    const options = { isApproximate: isPositionApproximate(point) }
     const wallOffset = findWallOffset(computeWalls(corners), point)
     if (wallOffset) {
         return {

@@ -21,7 +21,7 @@ export function RenameRoomDialog({ room, onClose }: Props): ReactNode {
     const getErrorMessage = useStorageErrorMessage()
     const [renameRoom, { isLoading, error }] = useRenameRoomMutation()
     const [name, setName] = useState(room.name)
-    const [isSubmitted, setIsSubmitted] = useState(false)
+    const [hasSubmitted, setHasSubmitted] = useState(false)
     const nameError = validateRoomName(name)
 
     async function saveName(): Promise<void> {
@@ -32,7 +32,7 @@ export function RenameRoomDialog({ room, onClose }: Props): ReactNode {
     }
 
     function submitName(): void {
-        setIsSubmitted(true)
+        setHasSubmitted(true)
         if (nameError === null) {
             runPremiumAction(() => void saveName())
         }
@@ -57,7 +57,7 @@ export function RenameRoomDialog({ room, onClose }: Props): ReactNode {
                 onChangeText={setName}
                 onSubmitEditing={submitName}
                 error={
-                    isSubmitted && nameError !== null
+                    hasSubmitted && nameError !== null
                         ? t(`editor.nameErrors.${nameError}`, {
                               maxNameLength: MAX_ROOM_NAME_LENGTH,
                           })

@@ -23,7 +23,7 @@ export function RoomList({ summaries }: Props): ReactNode {
         room: Room
     } | null>(null)
 
-    function handleAction(action: RoomAction, room: Room): void {
+    function startRoomAction(action: RoomAction, room: Room): void {
         if (action === 'open') {
             router.navigate(`/room/${room.id}`)
         } else if (action === 'rename') {
@@ -45,7 +45,7 @@ export function RoomList({ summaries }: Props): ReactNode {
                 data={summaries}
                 keyExtractor={({ room }) => room.id}
                 renderItem={({ item }) => (
-                    <RoomRow summary={item} onAction={handleAction} />
+                    <RoomRow summary={item} onAction={startRoomAction} />
                 )}
                 windowSize={7}
                 keyboardShouldPersistTaps="handled"

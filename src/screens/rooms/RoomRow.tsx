@@ -23,7 +23,7 @@ export function RoomRow({ summary, onAction }: Props): ReactNode {
     const { t } = useTranslation()
     const { colors, fonts } = useAppTheme()
     const { formatRelativeDate } = useFormatters()
-    const swipeableRef = useRef<SwipeableMethods>(null)
+    const rowRef = useRef<SwipeableMethods>(null)
     // A swipe with a mouse also ends in a press, which must not open the room.
     const isSwipingRef = useRef(false)
     const { room } = summary
@@ -34,7 +34,7 @@ export function RoomRow({ summary, onAction }: Props): ReactNode {
 
     return (
         <Swipeable
-            ref={swipeableRef}
+            ref={rowRef}
             overshootLeft={false}
             overshootRight={false}
             renderLeftActions={() => (
@@ -60,7 +60,7 @@ export function RoomRow({ summary, onAction }: Props): ReactNode {
                 isSwipingRef.current = false
             }}
             onSwipeableWillOpen={(direction) => {
-                swipeableRef.current?.close()
+                rowRef.current?.close()
                 onAction(
                     direction === SwipeDirection.RIGHT ? 'rename' : 'delete',
                     room,

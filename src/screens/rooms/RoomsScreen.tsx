@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -6,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { FAB } from 'react-native-paper'
 import { ActionButton } from '../../components/ActionButton'
 import { IconAction } from '../../components/IconAction'
-import { LoadingIndicator } from '../../components/LoadingIndicator'
+import { QueryFallback } from '../../components/QueryFallback'
 import { Screen } from '../../components/Screen'
 import { StatusMessage } from '../../components/StatusMessage'
 import { usePremiumGate } from '../../context/PremiumProvider'
@@ -65,34 +64,16 @@ interface RoomsContentProps {
 
 function RoomsContent({ query, onResetQuery }: RoomsContentProps): ReactNode {
     const { t } = useTranslation()
-    const router = useRouter()
-    const { isPremium, runPremiumAction } = usePremiumGate()
-    const { data: summaries, isError, refetch } = useListRoomsQuery(undefined)
+    const { isPremium, openPremiumRoute } = usePremiumGate()
+    const roomsQuery = useListRoomsQuery(undefined)
+    const summaries = roomsQuery.data
 
     function openNewRoom(): void {
-        runPremiumAction(() => {
-            router.navigate('/room/new')
-        })
+        openPremiumRoute('/room/new')
     }
 
-    if (isError) {
-        return (
-            <StatusMessage
-                icon="database-alert-outline"
-                tone="error"
-                title={t('rooms.loadFailed.title')}
-                description={t('rooms.loadFailed.description')}
-            >
-                <ActionButton
-                    icon="refresh"
-                    label={t('common.retry')}
-                    onPress={() => void refetch()}
-                />
-            </StatusMessage>
-        )
-    }
-    if (summaries === undefined) {
-        return <LoadingIndicator />
+    if (roomsQuery.isError || summaries === undefined) {
+        return <QueryFallback query={roomsQuery} />
     }
     if (summaries.length === 0) {
         return (

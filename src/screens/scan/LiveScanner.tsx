@@ -49,7 +49,7 @@ export function LiveScanner(): ReactNode {
                         <IconAction
                             icon="help-circle-outline"
                             iconColor={colors.onSurfaceVariant}
-                            label={t('scan.tips')}
+                            label={t('tips.title')}
                             onPress={() => {
                                 router.navigate('/tips')
                             }}

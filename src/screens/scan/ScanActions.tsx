@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -23,9 +22,8 @@ export function ScanActions({
 }: Props): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
-    const router = useRouter()
     const savePoint = useSavePoint()
-    const { isPremium, runPremiumAction } = usePremiumGate()
+    const { isPremium, openPremiumRoute } = usePremiumGate()
     const { width, fontScale } = useWindowDimensions()
     const isCompact = width / fontScale < MIN_WIDTH_FOR_FULL_LABELS
     const premiumHint = isPremium ? undefined : t('scan.premiumHint')
@@ -36,9 +34,7 @@ export function ScanActions({
         : t('scan.noReading')
 
     function openCameraSpots(): void {
-        runPremiumAction(() => {
-            router.navigate('/camera-spots')
-        })
+        openPremiumRoute('/camera-spots')
     }
 
     function saveTapReading(): void {

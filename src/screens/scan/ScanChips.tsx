@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePremiumGate } from '../../context/PremiumProvider'
@@ -15,13 +14,10 @@ interface Props {
 export function ScanChips({ heldPeak, onDismissPeak }: Props): ReactNode {
     const { t } = useTranslation()
     const { signal } = useAppTheme()
-    const router = useRouter()
-    const { isPremium, runPremiumAction } = usePremiumGate()
+    const { isPremium, openPremiumRoute } = usePremiumGate()
 
     function openPinpoint(): void {
-        runPremiumAction(() => {
-            router.navigate('/pinpoint')
-        })
+        openPremiumRoute('/pinpoint')
     }
 
     return (
@@ -56,7 +52,7 @@ export function ScanChips({ heldPeak, onDismissPeak }: Props): ReactNode {
                 />
             )}
             <ScanChip
-                label={t('scan.pinpoint')}
+                label={t('pinpoint.title')}
                 icon={isPremium ? 'crosshairs-gps' : 'lock-outline'}
                 accessibilityHint={
                     isPremium ? undefined : t('scan.premiumHint')

@@ -100,14 +100,19 @@ describe.each([
 })
 
 describe('missing sensor', () => {
-    it('shows a message and does not scan', async () => {
-        const app = await renderScan({
-            controls: { sensorAvailability: 'missing' },
-        })
+    const controls = { sensorAvailability: 'missing' }
+
+    it('shows a message', async () => {
+        await renderScan({ controls })
 
         expect(
             screen.getByText('This device has no magnetometer'),
         ).toBeOnTheScreen()
+    })
+
+    it('does not scan', async () => {
+        const app = await renderScan({ controls })
+
         expect(app.services.magnetometer.getListenerCount()).toBe(0)
     })
 })
@@ -131,7 +136,7 @@ describe('failing feedback', () => {
     it('removes the message after a tone plays', async () => {
         const app = await renderScanOverSteel({ audioPlayback: 'fails' })
 
-        await app.setControls({ audioPlayback: 'works' })
+        await app.setControls({ audioPlayback: 'ok' })
         await advanceTime(500)
 
         expect(screen.queryByText('Sound is not working')).not.toBeOnTheScreen()

@@ -114,7 +114,7 @@ describe('powered lines', () => {
     it('asks for a load after a switch to Wire mode', async () => {
         const app = await renderScan()
 
-        await app.user.press(screen.getByRole('radio', { name: 'Wire' }))
+        await app.pressRadio('Wire')
         await advanceTime(200)
 
         expect(
@@ -201,7 +201,7 @@ describe('peak hold', () => {
         const app = await passSteel()
 
         await app.openTab('Settings')
-        await app.user.press(screen.getByRole('radio', { name: 'Low' }))
+        await app.pressRadio('Low')
         await app.openTab('Scan')
         await advanceTime(500)
 
@@ -233,15 +233,23 @@ describe('calibration prompts', () => {
         expect(app.getPathname()).toBe('/calibration')
     })
 
-    it('prompts and keeps scanning once the calibration is 30 minutes old', async () => {
+    async function scanWithStaleCalibration() {
         const app = await renderScan()
-
         jest.setSystemTime(Date.now() + 31 * 60_000)
         await playScenario(app, 'offset-20-ut', 1000)
+    }
+
+    it('prompts once the calibration is 30 minutes old', async () => {
+        await scanWithStaleCalibration()
 
         expect(
             screen.getByRole('link', { name: /over 30 minutes old/ }),
         ).toBeOnTheScreen()
+    })
+
+    it('keeps scanning with a stale calibration', async () => {
+        await scanWithStaleCalibration()
+
         expect(getGaugeStrength()).toBeGreaterThan(60)
     })
 

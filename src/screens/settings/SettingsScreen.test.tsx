@@ -36,7 +36,7 @@ describe('SettingsScreen', () => {
 
     it('keeps a changed setting after a restart', async () => {
         const app = await renderApp({ url })
-        await app.user.press(screen.getByRole('radio', { name: 'Low' }))
+        await app.pressRadio('Low')
 
         await restartApp(app, url)
 
@@ -59,7 +59,7 @@ describe('SettingsScreen', () => {
         const app = await renderApp({ url })
         await app.pressButton(/^Language/)
 
-        await app.user.press(screen.getByRole('radio', { name: 'Deutsch' }))
+        await app.pressRadio('Deutsch')
 
         expect(
             screen.getByRole('heading', { name: 'Einstellungen' }),

@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactNode {
     const { t } = useTranslation()
     const router = useRouter()
     const { formatRelativeDateTime } = useFormatters()
-    const { isPremium, runPremiumAction } = usePremiumGate()
+    const { isPremium, openPremiumRoute } = usePremiumGate()
     const calibration = useAppSelector((state) => state.calibration.current)
     const sensorPosition = useAppSelector(
         (state) => state.settings.sensorPosition,
@@ -77,7 +77,7 @@ export function SettingsScreen(): ReactNode {
                     )}
                     isLocked={!isPremium}
                     onPress={() => {
-                        runPremiumAction(createLinkHandler('/sensor-position'))
+                        openPremiumRoute('/sensor-position')
                     }}
                 />
                 <LinkRow
@@ -90,11 +90,11 @@ export function SettingsScreen(): ReactNode {
                 <ChoiceRow
                     settingKey="units"
                     icon="ruler"
-                    title={t('settings.units.title')}
+                    title={t('settings.units')}
                     options={settingsSchema.shape.units.options.map(
                         (value) => ({
                             value,
-                            label: t(`settings.units.${value}`),
+                            label: t(`measure.lengthUnits.${value}`),
                         }),
                     )}
                 />

@@ -46,22 +46,22 @@ describe('SubscriptionCard', () => {
     })
 
     it('opens the management page of the store', async () => {
-        const view = await openSettings()
+        const app = await openSettings()
 
-        await view.user.press(screen.getByRole('link', { name: /Manage/ }))
+        await app.user.press(screen.getByRole('link', { name: /Manage/ }))
 
-        expect(view.services.system.openedUrls).toEqual([
+        expect(app.services.system.openedUrls).toEqual([
             'https://store.example/subscriptions',
         ])
     })
 
     it('reports a management page that cannot be opened', async () => {
-        const view = await openSettings()
-        jest.spyOn(view.services.system, 'openUrl').mockRejectedValue(
+        const app = await openSettings()
+        jest.spyOn(app.services.system, 'openUrl').mockRejectedValue(
             new Error('No handler for url'),
         )
 
-        await view.user.press(screen.getByRole('link', { name: /Manage/ }))
+        await app.user.press(screen.getByRole('link', { name: /Manage/ }))
 
         expect(
             await screen.findByText('Could not open the link. Try again.'),

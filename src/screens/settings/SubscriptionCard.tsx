@@ -20,7 +20,7 @@ export function SubscriptionCard(): ReactNode {
     const isPremium = useIsPremium()
     const { title, description } = useSubscriptionSummary()
 
-    function handlePress(): void {
+    function openSubscriptionPage(): void {
         if (isPremium) {
             openUrl(billing.managementUrl)
         } else {
@@ -32,7 +32,7 @@ export function SubscriptionCard(): ReactNode {
         <TouchableRipple
             borderless
             role={isPremium ? 'link' : 'button'}
-            onPress={handlePress}
+            onPress={openSubscriptionPage}
             style={[styles.card, { backgroundColor }]}
         >
             <View style={styles.row}>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../components/ActionButton'
+import { RetryMessage } from '../../components/RetryMessage'
 import { Screen } from '../../components/Screen'
-import { StatusMessage } from '../../components/StatusMessage'
 import { useExclusiveAction } from '../../hooks/useExclusiveAction'
 
 const ICONS = {
@@ -21,21 +20,15 @@ export function RetryScreen({ cause, onRetry }: Props): ReactNode {
 
     return (
         <Screen header={null}>
-            <StatusMessage
+            <RetryMessage
                 icon={ICONS[cause]}
-                tone="error"
                 title={t(`startup.${cause}.title`)}
                 description={t(`startup.${cause}.description`)}
-            >
-                <ActionButton
-                    icon="refresh"
-                    label={t('common.retry')}
-                    isBusy={isRunning}
-                    onPress={() => {
-                        runExclusively(onRetry)
-                    }}
-                />
-            </StatusMessage>
+                isRetrying={isRunning}
+                onRetry={() => {
+                    runExclusively(onRetry)
+                }}
+            />
         </Screen>
     )
 }

@@ -18,7 +18,7 @@ export function UnknownLinkScreen(): ReactNode {
             >
                 <ActionButton
                     icon="radar"
-                    label={t('startup.unknownLink.action')}
+                    label={t('common.goToScan')}
                     onPress={() => {
                         router.dismissTo('/')
                     }}

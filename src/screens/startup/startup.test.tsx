@@ -121,7 +121,7 @@ describe('errors', () => {
 
     it('resumes scanning on Retry after a screen threw', async () => {
         const app = await renderThrowingScreen()
-        await app.setControls({ wakeLock: 'works' })
+        await app.setControls({ wakeLock: 'ok' })
 
         await app.pressButton('Retry')
 

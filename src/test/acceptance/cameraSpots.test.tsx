@@ -33,7 +33,7 @@ describe('Camera spot to map', () => {
         await saveSpotsToNorthWall(app)
 
         await app.pressButton('Show map')
-        await app.user.press(screen.getByRole('radio', { name: 'Points' }))
+        await app.pressRadio('Points')
 
         expect(
             screen.getByRole('button', {

@@ -159,7 +159,7 @@ describe('Wire mode estimate', () => {
 
         await app.pressButton('Save point to room')
         await app.pressButton(/^Position/)
-        await app.user.press(screen.getByRole('radio', { name: 'North wall' }))
+        await app.pressRadio('North wall')
         await app.user.type(screen.getByLabelText('From left corner'), '120')
         await app.pressButton('Save point')
 

@@ -3,7 +3,6 @@ import type { calibration as english } from '../en/calibration'
 export const calibration: typeof english = {
     title: 'Kalibrierung',
     start: 'Kalibrierung starten',
-    tryAgain: 'Erneut versuchen',
     startScanning: 'Jetzt scannen',
     progress: 'Fortschritt der Kalibrierung',
     seconds: '{{seconds}} s',
@@ -46,6 +45,4 @@ export const calibration: typeof english = {
             description: 'Lass Wallgauss die ganzen 5 Sekunden geöffnet.',
         },
     },
-    settingsFailed:
-        'Die Einstellungen lassen sich nicht öffnen. Öffne sie über den Startbildschirm.',
 }

@@ -30,10 +30,8 @@ export const camera: typeof english = {
     save: 'Punkt im Raum speichern',
     saved_one: 'Punkt in „{{roomName}}“ gespeichert',
     saved_other: '{{count}} Punkte in „{{roomName}}“ gespeichert',
-    noRooms: {
-        title: 'Noch keine Räume',
-        description: 'Lege zuerst den Raum an. Deine Punkte bleiben erhalten.',
-    },
+    noRoomsDescription:
+        'Lege zuerst den Raum an. Deine Punkte bleiben erhalten.',
     permission: {
         undetermined: {
             title: 'Markiere Funde auf einem Foto',

@@ -16,7 +16,7 @@ export const legal: typeof english = {
         },
         sharing: {
             title: 'Was das Handy verlässt',
-            body: 'Nur Berichte, Tabellen und Sicherungsdateien, die du selbst teilst oder speicherst. Käufe und Abo-Prüfungen laufen über deinen Store, nach dessen Datenschutzerklärung. Wallgauss sieht weder deinen Namen noch deine Zahlungsdaten.',
+            body: 'Nur Berichte, Tabellen und Backup-Dateien, die du selbst teilst oder speicherst. Käufe und Abo-Prüfungen laufen über deinen Store, nach dessen Datenschutzerklärung. Wallgauss sieht weder deinen Namen noch deine Zahlungsdaten.',
         },
         deletion: {
             title: 'Daten löschen',
@@ -24,7 +24,7 @@ export const legal: typeof english = {
         },
         backup: {
             title: 'Kein Cloud-Backup',
-            body: 'Deine Daten sind vom Cloud-Backup des Handys und von der Übertragung auf ein neues Gerät ausgenommen. Speichere eine Sicherungsdatei, damit deine Räume bei Verlust oder Wechsel erhalten bleiben.',
+            body: 'Deine Daten sind vom Cloud-Backup des Handys und von der Übertragung auf ein neues Gerät ausgenommen. Speichere eine Backup-Datei, damit deine Räume bei Verlust oder Wechsel erhalten bleiben.',
         },
     },
     terms: {

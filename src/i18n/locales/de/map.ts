@@ -1,9 +1,9 @@
 import type { map as english } from '../en/map'
 
 export const map: typeof english = {
-    title: 'Raumplan',
     view: 'Ansicht',
     views: { plan: 'Grundriss', walls: 'Wände', points: 'Punkte' },
+    scanRoom: 'Diesen Raum scannen',
     exportPdf: 'Als PDF',
     menu: {
         open: 'Weitere Optionen',
@@ -25,13 +25,12 @@ export const map: typeof english = {
     },
     summary: {
         area: 'Fläche',
-        ceiling: 'Raumhöhe',
+        ceiling: 'Deckenhöhe',
         approximate: 'Die Wandlängen sind aus deinen Schritten geschätzt.',
     },
     noPoints: {
         title: 'Noch keine Punkte',
         description: 'Scanne eine Wand und tippe auf „Punkt speichern“.',
-        action: 'Diesen Raum scannen',
     },
     walls: {
         choose: 'Wand',

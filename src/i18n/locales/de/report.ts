@@ -4,12 +4,11 @@ export const report: typeof english = {
     preview: {
         title: 'Bericht',
         creating: 'Bericht wird erstellt …',
-        share: 'Teilen',
         saved: 'Bericht gespeichert',
         saveFailed:
             'Der Bericht konnte nicht gespeichert werden. Wähle einen anderen Ordner.',
         shareFailed:
-            'Der Bericht konnte nicht geteilt werden. Versuche es noch einmal.',
+            'Der Bericht konnte nicht geteilt werden. Versuche es erneut.',
         failedTitle: 'Bericht konnte nicht erstellt werden',
         failedDescription:
             'Dein Raum und seine Punkte sind unverändert. Klappt es wieder nicht, prüfe den Speicherplatz deines Handys.',
@@ -32,8 +31,7 @@ export const report: typeof english = {
     notes: 'Notizen',
     points: 'Punkte',
     noPoints: 'In diesem Raum wurden keine Punkte gespeichert.',
-    pointsCaption:
-        'Linke Ecke vom Raum aus gesehen · Höhe ab Boden · ≈ ungefähr',
+    pointsCaption: 'Linke Ecke von innen gesehen · Höhe ab Boden · ≈ ungefähr',
     columns: {
         number: 'Nr.',
         wall: 'Wand',
@@ -44,7 +42,7 @@ export const report: typeof english = {
         mode: 'Modus',
         time: 'Zeit',
     },
-    wallCaption: '{{size}}, vom Raum aus gesehen · Maße in {{unit}}',
+    wallCaption: '{{size}}, von innen gesehen · Maße in {{unit}}',
     photos: 'Fotos',
     missingPhoto: 'Foto nicht verfügbar',
     methodTitle: 'Methode und Grenzen',
@@ -52,7 +50,7 @@ export const report: typeof english = {
         'Auch in einem unmarkierten Bereich können Metall, Rohre oder Leitungen liegen.',
     method: 'Die Punkte wurden mit dem Magnetometer eines Handys gefunden, das Änderungen des Magnetfelds misst (in µT). Eisen und Stahl verändern es, und eine Leitung kann es pulsieren lassen, solange Strom fließt. Kupfer, Aluminium, Kunststoffrohre und stromlose Leitungen werden unter Umständen nicht erkannt, und gemessen wurde nur dort, wo das Handy war. Ein unmarkierter Bereich sagt daher nichts aus. Die Stärke reicht von 0 bis 100 und gibt weder Tiefe noch Größe an. Ständer und Leitungswege sind aus den Punkten abgeleitet. Positionen ohne ≈ hat die scannende Person eingegeben.',
     csv: {
-        failed: 'Die Punkte konnten nicht exportiert werden. Versuche es noch einmal.',
+        failed: 'Die Punkte konnten nicht exportiert werden. Versuche es erneut.',
         position: 'Position',
         positions: {
             typed: 'Gemessen',

@@ -21,7 +21,7 @@ export const safety: typeof english = {
     certification: {
         title: 'Kein zertifiziertes Prüfgerät',
         description:
-            'Auch kein Ortungs-, Schutz- oder Inspektionsgerät. Prüfe vor dem Bohren, Sägen und vor Elektroarbeiten mit einem zertifizierten Gerät.',
+            'Auch kein Ortungs-, Schutz- oder Inspektionsgerät. Prüfe vor dem Bohren, Schneiden und vor Elektroarbeiten mit einem zertifizierten Gerät.',
     },
     acknowledge: 'Verstanden',
 }

@@ -9,10 +9,7 @@ export const savePoint: typeof english = {
     },
     noRoomsDescription:
         'Lege zuerst den Raum an. Dein Messwert bleibt erhalten, und du kommst hierher zurück.',
-    noReading: {
-        title: 'Kein Messwert zum Speichern',
-        action: 'Zum Scannen',
-    },
+    noReading: 'Kein Messwert zum Speichern',
     pointNotFound: { title: 'Punkt nicht gefunden', action: 'Raum anzeigen' },
     chooseWall: 'Wand wählen',
     surfaceLabel: 'Position des Messwerts mit Stärke {{strength}}: {{surface}}',
@@ -31,11 +28,11 @@ export const savePoint: typeof english = {
     errors: {
         outsideRoom: 'Punkt außerhalb des Raums',
         noPosition: 'Tippe zuerst auf den Plan oder wähle eine Wand',
-        noteTooLong: 'Eine Notiz kann bis zu {{maxLength}} Zeichen haben',
+        noteTooLong: 'Nutze höchstens {{maxLength}} Zeichen',
         saveFailed: 'Der Punkt wurde nicht gespeichert. {{cause}}',
     },
     save: 'Punkt speichern',
-    saved: 'Punkt {{pointNumber}} in {{roomName}} gespeichert',
+    saved: 'Punkt {{pointNumber}} in „{{roomName}}“ gespeichert',
     showMap: 'Zum Plan',
     updated: 'Punkt {{pointNumber}} geändert',
 }

@@ -25,7 +25,7 @@ export const settings: typeof english = {
         saved: 'Festgelegt',
         missing: 'Noch nicht festgelegt',
     },
-    units: { title: 'Einheit', cm: 'cm', in: 'Zoll' },
+    units: 'Einheit',
     language: {
         title: 'Sprache',
         auto: 'Automatisch',

@@ -15,7 +15,6 @@ export const startup: typeof english = {
         title: 'Dieser Link führt ins Leere',
         description:
             'Vielleicht ist er falsch geschrieben oder für eine andere Version von Wallgauss gedacht.',
-        action: 'Zum Scanner',
     },
     writeFailed:
         'Deine Einstellungen wurden nicht gespeichert. Prüfe den Speicherplatz.',

@@ -3,7 +3,7 @@ import type { tips as english } from '../en/tips'
 export const tips: typeof english = {
     title: 'Tipps zum Scannen',
     magneticCase: {
-        title: 'Nimm die Magnethülle ab',
+        title: 'Nimm eine magnetische Hülle ab',
         description:
             'Magnete in Hülle, Kartenetui oder Halterung überdecken eine Schraube. Nimm sie ab und kalibriere dann neu.',
     },

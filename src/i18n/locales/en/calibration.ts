@@ -1,7 +1,6 @@
 export const calibration = {
     title: 'Calibration',
     start: 'Start calibration',
-    tryAgain: 'Try again',
     startScanning: 'Start scanning',
     progress: 'Calibration progress',
     seconds: '{{seconds}} s',
@@ -44,6 +43,4 @@ export const calibration = {
             description: 'Keep Wallgauss open for the whole 5 seconds.',
         },
     },
-    settingsFailed:
-        'Could not open the settings. Open them from your home screen.',
 }

@@ -28,10 +28,7 @@ export const camera = {
     save: 'Save spot to room',
     saved_one: 'Spot saved to {{roomName}}',
     saved_other: '{{count}} spots saved to {{roomName}}',
-    noRooms: {
-        title: 'No rooms yet',
-        description: 'Outline the room first. Your spots are kept.',
-    },
+    noRoomsDescription: 'Outline the room first. Your spots are kept.',
     permission: {
         undetermined: {
             title: 'Mark finds on a photo',

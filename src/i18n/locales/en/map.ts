@@ -1,7 +1,7 @@
 export const map = {
-    title: 'Room map',
     view: 'View',
     views: { plan: 'Plan', walls: 'Walls', points: 'Points' },
+    scanRoom: 'Scan this room',
     exportPdf: 'Export PDF',
     menu: {
         open: 'More options',
@@ -29,7 +29,6 @@ export const map = {
     noPoints: {
         title: 'No points yet',
         description: 'Scan a wall, then tap “Save point to room”.',
-        action: 'Scan this room',
     },
     walls: {
         choose: 'Wall',

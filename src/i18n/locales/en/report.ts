@@ -2,7 +2,6 @@ export const report = {
     preview: {
         title: 'Report',
         creating: 'Creating the report…',
-        share: 'Share',
         saved: 'Report saved',
         saveFailed: 'Could not save the report. Try another folder.',
         shareFailed: 'Could not share the report. Try again.',

@@ -7,10 +7,7 @@ export const savePoint = {
     },
     noRoomsDescription:
         'Outline the room first. Your reading is kept, and you come back here.',
-    noReading: {
-        title: 'No reading to save',
-        action: 'Go to Scan',
-    },
+    noReading: 'No reading to save',
     pointNotFound: { title: 'Point not found', action: 'Show the room' },
     chooseWall: 'Choose a wall',
     surfaceLabel:
@@ -30,7 +27,7 @@ export const savePoint = {
     errors: {
         outsideRoom: 'Point outside room',
         noPosition: 'Tap the map or choose a wall first',
-        noteTooLong: 'A note can have up to {{maxLength}} characters',
+        noteTooLong: 'Use at most {{maxLength}} characters',
         saveFailed: 'Could not save the point. {{cause}}',
     },
     save: 'Save point',

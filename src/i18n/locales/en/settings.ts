@@ -18,7 +18,7 @@ export const settings = {
         saved: 'Set for Pinpoint',
         missing: 'Not set yet',
     },
-    units: { title: 'Units', cm: 'cm', in: 'in' },
+    units: 'Units',
     language: {
         title: 'Language',
         auto: 'Automatic',

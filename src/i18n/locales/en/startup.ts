@@ -13,7 +13,6 @@ export const startup = {
         title: 'This link leads nowhere',
         description:
             'It may be mistyped, or meant for another version of Wallgauss.',
-        action: 'Go to Scan',
     },
     writeFailed:
         'Could not save your settings. Check the phone’s storage space.',

@@ -3,18 +3,18 @@ import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-paper'
 import type { DerivedValue } from 'react-native-reanimated'
 import Svg from 'react-native-svg'
-import { getBand } from '../domain/signal/strength'
-import { useEasedLevel } from '../hooks/useEasedLevel'
-import { useAppTheme } from '../theme/theme'
-import { TABULAR_FIGURES } from '../theme/typography'
-import { GaugeArc } from './GaugeArc'
+import { GaugeArc } from '../../components/GaugeArc'
 import {
     GAUGE_CENTER,
     GAUGE_HEIGHT,
     GAUGE_VIEW_BOX,
     GAUGE_WIDTH,
-} from './gaugeGeometry'
-import { StrengthMeter } from './StrengthMeter'
+} from '../../components/gaugeGeometry'
+import { StrengthMeter } from '../../components/StrengthMeter'
+import { getBand } from '../../domain/signal/strength'
+import { useEasedLevel } from '../../hooks/useEasedLevel'
+import { useAppTheme } from '../../theme/theme'
+import { TABULAR_FIGURES } from '../../theme/typography'
 
 const SCALE = 0.22
 

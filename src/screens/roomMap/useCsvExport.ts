@@ -1,11 +1,11 @@
-import { usePremiumGate } from '../context/PremiumProvider'
-import { useServices } from '../context/ServicesContext'
-import { useSnackbar } from '../context/SnackbarProvider'
-import type { RoomDetail } from '../domain/room'
-import { createExportFileName } from '../report/fileName'
-import { buildPointsCsv } from '../report/pointsCsv'
-import { useExclusiveAction } from './useExclusiveAction'
-import { useLocalization } from './useLocalization'
+import { usePremiumGate } from '../../context/PremiumProvider'
+import { useServices } from '../../context/ServicesContext'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import type { RoomDetail } from '../../domain/room'
+import { useExclusiveAction } from '../../hooks/useExclusiveAction'
+import { useLocalization } from '../../hooks/useLocalization'
+import { createExportFileName } from '../../report/fileName'
+import { buildPointsCsv } from '../../report/pointsCsv'
 
 /** Returns a premium action that opens the share sheet with a room's points as a CSV file. */
 export function useCsvExport(): (detail: RoomDetail) => void {

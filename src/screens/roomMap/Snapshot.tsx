@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Image, StyleSheet, View } from 'react-native'
 import { Icon } from 'react-native-paper'
-import { useAppTheme } from '../theme/theme'
-import { HeatSpot, type Spot } from './HeatSpot'
-import { SecondaryText } from './SecondaryText'
+import { HeatSpot, type Spot } from '../../components/HeatSpot'
+import { SecondaryText } from '../../components/SecondaryText'
+import { useAppTheme } from '../../theme/theme'
 
 const DEFAULT_ASPECT_RATIO = 3 / 4
 
