@@ -42,6 +42,10 @@ export function createBrowserServices(): DevServices {
         PdfViewer: createBrowserPdfViewer(files),
         printer: createBrowserPrinter(files),
         sharing: createBrowserSharing(files),
-        system: createSystemService(),
+        // A browser has no system settings, and expo-linking rejects there.
+        system: {
+            ...createSystemService(),
+            openSettings: () => Promise.resolve(),
+        },
     }
 }
