@@ -11,11 +11,9 @@ import {
     type SensorScenario,
 } from './sensorScenarios'
 import { PHONES } from './simulator/phones'
+import type { SampleStream } from './simulator/sampleStream'
 import type { FieldSource } from './simulator/sources'
-import {
-    createWallSimulator,
-    type WallSimulator,
-} from './simulator/wallSimulator'
+import { createWallSimulator } from './simulator/wallSimulator'
 
 /** Mostly parallel to the background, where it changes the magnitude most. */
 const HAPTIC_DISTURBANCE_UT = { x: 0, y: -2, z: 0 }
@@ -32,7 +30,7 @@ export interface FakeMagnetometer extends MagnetometerService {
         hapticDisturbance: Control<'off' | 'on'>
     }
     /** Plays the streams of `createStream` instead of the scenario, until called with null. */
-    overrideStream(createStream: (() => WallSimulator) | null): void
+    overrideStream(createStream: (() => SampleStream) | null): void
     getListenerCount(): number
 }
 
@@ -64,7 +62,7 @@ export function createFakeMagnetometer(haptics: FakeHaptics): FakeMagnetometer {
         }
     }
 
-    function createScenarioStream(): WallSimulator {
+    function createScenarioStream(): SampleStream {
         const {
             path,
             sources = [],

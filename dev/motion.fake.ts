@@ -1,10 +1,9 @@
-import type { Sample } from '../src/domain/signal/sample'
 import type { MotionService } from '../src/services/motion'
 import type { Unsubscribe } from '../src/services/unsubscribe'
 import { type Control, createControl } from './control'
 import { applyFault } from './faults'
 import type { FakeMagnetometer } from './magnetometer.fake'
-import type { WallSimulator } from './simulator/wallSimulator'
+import { createSampleStream } from './simulator/sampleStream'
 import {
     type SimulatedWalk,
     simulateWalk,
@@ -50,19 +49,6 @@ function subscribeToClock(listener: (elapsedMs: number) => void): Unsubscribe {
     }
 }
 
-function createStream(readSample: (timeMs: number) => Sample): WallSimulator {
-    let timeMs = 0
-    return {
-        readSamplesUntil: (endMs) => {
-            const samples: Sample[] = []
-            for (; timeMs < endMs; timeMs += WALK_SAMPLE_INTERVAL_MS) {
-                samples.push(readSample(timeMs))
-            }
-            return samples
-        },
-    }
-}
-
 /** Each acceleration subscription walks the selected room once, and turns `magnetometer` with it. */
 export function createFakeMotion(magnetometer: FakeMagnetometer): FakeMotion {
     const controls = {
@@ -89,11 +75,14 @@ export function createFakeMotion(magnetometer: FakeMagnetometer): FakeMotion {
             Promise.resolve(controls.accelerometer.getValue() !== 'missing'),
         subscribeToAcceleration: (listener) => {
             const walk = createWalk()
-            const stream = createStream((timeMs) =>
-                walk.readAcceleration(timeMs),
+            const stream = createSampleStream(
+                WALK_SAMPLE_INTERVAL_MS,
+                (timeMs) => walk.readAcceleration(timeMs),
             )
             magnetometer.overrideStream(() =>
-                createStream((timeMs) => walk.readField(timeMs)),
+                createSampleStream(WALK_SAMPLE_INTERVAL_MS, (timeMs) =>
+                    walk.readField(timeMs),
+                ),
             )
             const unsubscribe = subscribeToClock((elapsedMs) => {
                 const samples = stream.readSamplesUntil(elapsedMs)

@@ -1,5 +1,5 @@
 import type { Sample } from '../src/domain/signal/sample'
-import type { WallSimulator } from './simulator/wallSimulator'
+import type { SampleStream } from './simulator/sampleStream'
 
 /** Long enough for the pipeline to restart its filters, so that the seam is not read as a signal. */
 const LOOP_PAUSE_MS = 600
@@ -7,7 +7,7 @@ const LOOP_PAUSE_MS = 600
 /** Plays `recordedSamples` in a loop, starting at `t` = 0. At least one must have a finite `t`. */
 export function createRecordingStream(
     recordedSamples: readonly Sample[],
-): WallSimulator {
+): SampleStream {
     const samples = recordedSamples.filter(({ t }) => Number.isFinite(t))
     const startMs = samples[0].t
     const periodMs =

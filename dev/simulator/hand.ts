@@ -1,7 +1,6 @@
+import { RADIANS_PER_DEGREE } from '../../src/domain/geometry/plan'
 import type { Vector3 } from '../../src/domain/signal/vector'
 import { createBandLimitedNoise, type Random } from './random'
-
-const RADIANS_PER_DEGREE = Math.PI / 180
 
 function rotatePair(a: number, b: number, angle: number): [number, number] {
     const cosine = Math.cos(angle)

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array'
+import { clampValue } from '../../src/domain/clampValue'
 import { RADIANS_PER_DEGREE } from '../../src/domain/geometry/plan'
 import { createSample, type Sample } from '../../src/domain/signal/sample'
 import { addVectors, type Vector3 } from '../../src/domain/signal/vector'
@@ -51,12 +53,11 @@ export function simulateWalk(
 
     /** Returns the number of steps taken, with the current one as a fraction. */
     function computeProgress(timeMs: number): number {
-        return legs.reduce(
-            (sum, { startMs, endMs }) =>
-                sum +
-                Math.max(Math.min(timeMs, endMs) - startMs, 0) /
-                    STEP_DURATION_MS,
-            0,
+        return sum(
+            legs,
+            ({ startMs, endMs }) =>
+                (clampValue(timeMs, startMs, endMs) - startMs) /
+                STEP_DURATION_MS,
         )
     }
 

@@ -5,6 +5,7 @@ import { createHand } from './hand'
 import type { Path } from './paths'
 import { createSensor, type Phone, PHONES } from './phones'
 import { createRandom } from './random'
+import { createSampleStream, type SampleStream } from './sampleStream'
 import type { FieldSource } from './sources'
 
 const SENSOR_OFFSET_RMS_UT = 1.5
@@ -19,11 +20,6 @@ export interface WallOptions {
     isHandHeld?: boolean
 }
 
-export interface WallSimulator {
-    /** Returns the samples before `endMs` that no earlier call returned. The first sample has `t` = 0. */
-    readSamplesUntil(endMs: number): Sample[]
-}
-
 /** Creates the endless sample stream of a phone that moves along a wall. */
 export function createWallSimulator({
     seed,
@@ -31,14 +27,12 @@ export function createWallSimulator({
     path = () => ({ xCm: 0, yCm: 0 }),
     sources = [],
     isHandHeld = true,
-}: WallOptions): WallSimulator {
+}: WallOptions): SampleStream {
     const random = createRandom(seed)
     const computeBackground = createBackground(random)
     const rotateField = createHand(random)
     const sensorOffset = random.drawVector(SENSOR_OFFSET_RMS_UT)
     const measureField = createSensor(phone, random)
-    const intervalMs = 1000 / phone.rateHz
-    let sampleIndex = 0
 
     function simulateSample(timeMs: number): Sample {
         const position = path(timeMs)
@@ -56,14 +50,5 @@ export function createWallSimulator({
         )
     }
 
-    return {
-        readSamplesUntil: (endMs) => {
-            const samples: Sample[] = []
-            while (sampleIndex * intervalMs < endMs) {
-                samples.push(simulateSample(sampleIndex * intervalMs))
-                sampleIndex += 1
-            }
-            return samples
-        },
-    }
+    return createSampleStream(1000 / phone.rateHz, simulateSample)
 }

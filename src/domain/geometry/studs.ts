@@ -1,5 +1,6 @@
-import { ascending, range, sum } from 'd3-array'
-import type { ScanPoint } from '../room'
+import { range, sort, sum } from 'd3-array'
+import { isPositionApproximate, type ScanPoint } from '../room'
+import { listWallPoints } from './pointLocation'
 import { fitStudGrid, type StudGrid } from './studSpacing'
 import { computeWallOffsetCm, type Wall } from './walls'
 
@@ -14,7 +15,7 @@ interface Column {
     pointCount: number
 }
 
-interface Band {
+interface CautionBand {
     startCm: number
     endCm: number
 }
@@ -24,9 +25,9 @@ export interface CautionZone {
     point: ScanPoint
     offsetCm: number
     /** Distances from the left corner. */
-    verticalBand: Band
+    verticalBand: CautionBand
     /** Heights above the floor; null if the point has no height. It crosses every stud. */
-    horizontalBand: Band | null
+    horizontalBand: CautionBand | null
     /** The studs that touch `verticalBand`. */
     overlappedStuds: Column[]
 }
@@ -44,14 +45,14 @@ export interface StudEstimate {
 function isStudEvidence(point: ScanPoint): boolean {
     return (
         point.mode === 'metal' &&
-        point.positionSource === 'typed' &&
+        !isPositionApproximate(point) &&
         !point.pulsing
     )
 }
 
 function groupColumns(offsetsCm: number[]): Column[] {
     const groups: number[][] = []
-    for (const offsetCm of [...offsetsCm].sort(ascending)) {
+    for (const offsetCm of sort(offsetsCm)) {
         const group = groups.at(-1)
         if (group && offsetCm - group[0] <= MAX_COLUMN_WIDTH_CM) {
             group.push(offsetCm)
@@ -73,7 +74,7 @@ function findNextScanOffsets(grid: StudGrid, wallLengthCm: number): number[] {
         .filter((offsetCm) => offsetCm > 0 && offsetCm < wallLengthCm)
 }
 
-function createBand(centerCm: number): Band {
+function createBand(centerCm: number): CautionBand {
     return {
         startCm: centerCm - CAUTION_BAND_HALF_WIDTH_CM,
         endCm: centerCm + CAUTION_BAND_HALF_WIDTH_CM,
@@ -108,9 +109,7 @@ export function estimateStuds(
     wall: Wall,
     roomPoints: readonly ScanPoint[],
 ): StudEstimate {
-    const points = roomPoints.filter(
-        (point) => point.wallStartCornerId === wall.start.id,
-    )
+    const points = listWallPoints(wall, roomPoints)
     const columns = groupColumns(
         points
             .filter(isStudEvidence)
