@@ -129,9 +129,12 @@ export default defineConfig(
         },
     },
     {
-        // These specs produce images to look at.
-        files: ['e2e/screenshots/**'],
-        rules: { 'sonarjs/assertions-in-tests': 'off' },
+        // These files produce images to look at, and the end of a JavaScript animation is not observable.
+        files: ['e2e/screenshots/**', 'e2e/support/screenshots.ts'],
+        rules: {
+            'sonarjs/assertions-in-tests': 'off',
+            'sonarjs/no-fixed-wait-in-tests': 'off',
+        },
     },
     { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
     prettier,
