@@ -102,7 +102,7 @@ for (const viewport of [
         })
 
         await test.step('in the frozen frame', async () => {
-            await page.getByText(/^Live reading 7\d/).waitFor()
+            await page.getByText(/^Reading 7\d/).waitFor()
             const { x, y } = await locateFeature(page)
             await page.mouse.click(x, y)
             await page.getByTestId('frozen-frame').waitFor()
@@ -144,7 +144,7 @@ test('a tap on the gauge uncovers the photo behind it', async ({
         url: '/camera-spots',
         controls: { subscription: 'active', sensorScenario: 'offset-20-ut' },
     })
-    await page.getByText(/^Live reading 7\d/).click()
+    await page.getByText(/^Reading 7\d/).click()
 
     await page
         .getByRole('button', { name: 'Drop a spot on the photo' })

@@ -88,7 +88,7 @@ test('a new user goes from first launch to a restored backup', async ({
 
     await test.step('add a photo', async () => {
         await pressButton('Camera spots')
-        await page.getByText(/^Live reading [1-9]/).waitFor()
+        await page.getByText(/^Reading [1-9]/).waitFor()
         await pressButton('Drop a spot on the photo')
         await page.getByTestId('frozen-frame').waitFor()
         await page.getByRole('radio', { name: 'East 1' }).click()

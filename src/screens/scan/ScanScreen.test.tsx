@@ -206,7 +206,7 @@ describe('peak hold', () => {
         await advanceTime(500)
 
         expect(
-            screen.getByText('Live 0', { includeHiddenElements: true }),
+            screen.getByText('Now 0', { includeHiddenElements: true }),
         ).toBeOnTheScreen()
     })
 
@@ -216,7 +216,7 @@ describe('peak hold', () => {
         await app.pressButton('Dismiss peak 100')
         await advanceTime(200)
 
-        expect(screen.getByHintText('Live 0')).toHaveTextContent(
+        expect(screen.getByHintText('Now 0')).toHaveTextContent(
             /Save point to room/,
         )
     })

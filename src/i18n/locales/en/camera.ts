@@ -4,7 +4,7 @@ export const camera = {
     spotCount_one: '{{count}} spot',
     spotCount_other: '{{count}} spots',
     reading: {
-        live: 'Live reading <band>{{strength}}</band>',
+        live: 'Reading <band>{{strength}}</band>',
         peak: 'Peak <band>{{strength}}</band> held',
         previewHint: 'Take a photo, then scan the wall.',
         liveHint: 'Tap where the phone touches the wall.',

@@ -11,7 +11,7 @@ export const scan = {
     noReading: 'No reading',
     poweredLine: 'possible powered line (estimate)',
     peak: 'Peak {{strength}}',
-    live: 'Live {{strength}}',
+    live: 'Now {{strength}}',
     dismissPeak: 'Dismiss peak {{strength}}',
     field: 'Field',
     change: 'Change',
