@@ -35,12 +35,14 @@ export function ActionButton({
     style,
 }: Props): ReactNode {
     const { colors } = useAppTheme()
+    const hasContainer = variant === 'filled' || variant === 'tonal'
     const [backgroundColor, color] = {
         filled: [colors.primary, colors.onPrimary],
         tonal: [colors.secondaryContainer, colors.onSecondaryContainer],
         text: ['transparent', colors.primary],
         destructive: ['transparent', colors.error],
-    }[variant]
+        disabled: [colors.surfaceVariant, colors.onSurface],
+    }[isDisabled && hasContainer ? 'disabled' : variant]
     const iconName = isLocked ? 'lock-outline' : icon
 
     return (
