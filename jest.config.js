@@ -38,13 +38,15 @@ const commonOptions = {
 function createNativeProject(displayName, preset, testMatch) {
     const [transformer, options] = preset.transform[PRESET_TRANSFORM_PATTERN]
     const caller = { ...options.caller, supportsReactCompiler: true }
+    // Metro resolves import() itself, and Jest cannot run it in CommonJS.
+    const plugins = [require.resolve('@babel/plugin-transform-dynamic-import')]
     return {
         ...commonOptions,
         displayName,
         testMatch,
         preset: `jest-expo/${caller.platform}`,
         transform: {
-            [TRANSFORM_PATTERN]: [transformer, { ...options, caller }],
+            [TRANSFORM_PATTERN]: [transformer, { ...options, caller, plugins }],
         },
         resolver: 'react-native-reanimated/jest/resolver',
         setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
