@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test'
 import type { TFunction } from 'i18next'
 import type { LaunchOptions } from '../../dev/launchOptions'
 import { createI18n } from '../../src/i18n/i18n'
+import { translateRooms } from './germanRooms'
 import { saveScreenshots } from './screenshots'
 
 /** Deprecation warnings that react-native-web prints about its dependants in a development build. */
@@ -25,8 +26,11 @@ export const test = baseTest.extend<Fixtures>({
     t: async ({ locale }, provide) => {
         await provide(createI18n(locale === 'de-DE' ? 'de' : 'en').t)
     },
-    launchApp: async ({ page }, provide) => {
+    launchApp: async ({ page }, provide, { project }) => {
         await provide(async ({ url = '/', hasDevPanel, ...options } = {}) => {
+            if (options.rooms && project.name.startsWith('metadata/de/')) {
+                options.rooms = translateRooms(options.rooms)
+            }
             // An edit must not hot-reload a test that runs against the dev server.
             await page.routeWebSocket(/./, () => undefined)
             await page.addInitScript(
