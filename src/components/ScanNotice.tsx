@@ -8,14 +8,21 @@ import { useAppTheme } from '../theme/theme'
 
 export const SCAN_NOTICE_MIN_HEIGHT = 64
 
+/** Calibration returns to the screen that shows the notice, which keeps its state. */
+const CALIBRATION_HREF = '/calibration?origin=notice'
+
 const NOTICES = {
-    notCalibrated: { tone: 'primary', icon: 'infinity', route: '/calibration' },
+    notCalibrated: {
+        tone: 'primary',
+        icon: 'infinity',
+        route: CALIBRATION_HREF,
+    },
     stale: {
         tone: 'primary',
         icon: 'clock-alert-outline',
-        route: '/calibration',
+        route: CALIBRATION_HREF,
     },
-    drifted: { tone: 'primary', icon: 'infinity', route: '/calibration' },
+    drifted: { tone: 'primary', icon: 'infinity', route: CALIBRATION_HREF },
     stalled: { tone: 'error', icon: 'access-point-off', route: null },
     saturated: { tone: 'error', icon: 'magnet-on', route: '/tips' },
     audioFailed: { tone: 'error', icon: 'volume-variant-off', route: null },

@@ -1,5 +1,5 @@
-import { useRouter } from 'expo-router'
-import { useEffect, type ReactNode } from 'react'
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { ActionButton } from '../../components/ActionButton'
@@ -11,7 +11,7 @@ import { CalibrationErrorScreen } from './CalibrationErrorScreen'
 import { CalibrationGuide } from './CalibrationGuide'
 import { useCalibration } from './useCalibration'
 
-/** The time for which the result is shown before Scan opens. */
+/** The time for which the result is shown before scanning resumes. */
 const RETURN_DELAY_MS = 1500
 /** Cancel replaces Start, and must not receive the second tap of a double tap. */
 const DOUBLE_TAP_MS = 300
@@ -23,17 +23,28 @@ export function CalibrationScreen(): ReactNode {
     const hasMagnetometer = useHasMagnetometer()
     const { step, error, startCalibration, ...progress } = useCalibration()
 
+    const { origin } = useLocalSearchParams<{ origin?: string }>()
+
+    function resumeScanning(): void {
+        if (origin === 'notice') {
+            navigateBack()
+        } else {
+            router.dismissTo('/')
+        }
+    }
+    const onReturnDelayEnd = useEffectEvent(resumeScanning)
+
     useEffect(() => {
         if (step !== 'done') {
             return
         }
         const timer = setTimeout(() => {
-            router.dismissTo('/')
+            onReturnDelayEnd()
         }, RETURN_DELAY_MS)
         return () => {
             clearTimeout(timer)
         }
-    }, [step, router])
+    }, [step])
 
     if (!hasMagnetometer) {
         return (
@@ -69,9 +80,7 @@ export function CalibrationScreen(): ReactNode {
         done: (
             <ActionButton
                 label={t('calibration.startScanning')}
-                onPress={() => {
-                    router.dismissTo('/')
-                }}
+                onPress={resumeScanning}
             />
         ),
     }[step]
