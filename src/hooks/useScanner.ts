@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { usePeakHold } from '../context/PeakHoldProvider'
 import { useServices } from '../context/ServicesContext'
-import type { CapturedReading } from '../domain/room'
 import type { ScanMode } from '../domain/settings'
 import { createPeakHold } from '../domain/signal/peakHold'
 import type { Reading } from '../domain/signal/pipeline'
@@ -37,8 +36,6 @@ export interface Scanner<Output extends ScanOutput = ScanOutput>
     extends ScanStatus<Output>, ScanSharedValues {
     hasAudioFailed: boolean
     clearPeak: () => void
-    /** Returns the displayed `tapReading` and releases the held peak. */
-    captureReading: () => CapturedReading | null
 }
 
 /** Scans with feedback and keeps the screen awake, while the screen is active. */
@@ -112,16 +109,10 @@ export function useScanner<Output extends ScanOutput = ScanOutput>(
         peakHold.clearPeak()
     }
 
-    function captureReading(): CapturedReading | null {
-        clearPeak()
-        return status.readout?.tapReading ?? null
-    }
-
     return {
         ...status,
         ...display.sharedValues,
         hasAudioFailed,
         clearPeak,
-        captureReading,
     }
 }

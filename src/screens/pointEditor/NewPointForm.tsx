@@ -9,6 +9,7 @@ import {
 import { RoomLoader } from '../../components/RoomLoader'
 import { RoomPicker } from '../../components/RoomPicker'
 import { Screen } from '../../components/Screen'
+import { usePeakHold } from '../../context/PeakHoldProvider'
 import { useServices } from '../../context/ServicesContext'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import type { CapturedReading, Room, RoomSummary } from '../../domain/room'
@@ -41,6 +42,7 @@ export function NewPointForm({
     const dispatch = useAppDispatch()
     const hasTitle = useWindowDimensions().fontScale <= MAX_TITLE_FONT_SCALE
     const { system } = useServices()
+    const peakHold = usePeakHold()
     const showSnackbar = useSnackbar()
     const navigateBack = useNavigateBack()
     const [addPoint] = useAddPointMutation()
@@ -59,6 +61,7 @@ export function NewPointForm({
             roomId: room.id,
             point: { ...reading, ...changes, id: pointId },
         }).unwrap()
+        peakHold.clearPeak()
         dispatch(updateSettings({ lastRoomId: room.id }))
         showSnackbar(
             t('savePoint.saved', { pointNumber, roomName: room.name }),

@@ -17,9 +17,7 @@ interface Props {
 }
 
 /** The premium actions. A badge on the save button shows the reading that a tap takes. */
-export function ScanActions({
-    scanner: { readout, captureReading },
-}: Props): ReactNode {
+export function ScanActions({ scanner: { readout } }: Props): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const savePoint = useSavePoint()
@@ -38,9 +36,8 @@ export function ScanActions({
     }
 
     function saveTapReading(): void {
-        const reading = captureReading()
-        if (reading) {
-            savePoint(reading)
+        if (readout) {
+            savePoint(readout.tapReading)
         }
     }
 
