@@ -152,3 +152,27 @@ test('a tap on the gauge uncovers the photo behind it', async ({
 
     await expect(page.getByTestId('heat-spot')).toBeVisible()
 })
+
+test('the confirmation of a save leaves the shutter uncovered', async ({
+    page,
+    launchApp,
+    pressButton,
+}) => {
+    await launchApp({
+        url: '/camera-spots',
+        rooms: [buildRoom({ id: 'office', points: [] })],
+        controls: { subscription: 'active', sensorScenario: 'offset-20-ut' },
+    })
+    await page.getByText(/^Reading 7\d/).waitFor()
+    await pressButton('Drop a spot on the photo')
+    await page.getByTestId('frozen-frame').waitFor()
+    await page.getByRole('radio', { name: 'North' }).click()
+    await pressButton('Save spot to room')
+    await page.getByText(/^Spot saved/).waitFor()
+
+    await page
+        .getByRole('button', { name: 'Take photo' })
+        .click({ timeout: 4000 })
+
+    await expect(page.getByTestId('frozen-frame')).toBeVisible()
+})

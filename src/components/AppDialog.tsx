@@ -5,11 +5,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Dialog } from 'react-native-paper'
 import { useAppTheme } from '../theme/theme'
 import { ActionButton } from './ActionButton'
-import { AppModal } from './AppModal'
+import { AppModal, type AppModalProps } from './AppModal'
 import { InlineMessage } from './InlineMessage'
 import { SecondaryText } from './SecondaryText'
 
-interface Props {
+interface Props extends Pick<AppModalProps, 'isVisibleUnfocused'> {
     readonly title: string
     readonly description?: string
     /** Why the confirmed action failed. */
@@ -35,6 +35,7 @@ export function AppDialog({
     confirm,
     dismissLabel,
     isBackdropInert,
+    isVisibleUnfocused,
     onDismiss,
     children,
 }: Props): ReactNode {
@@ -45,6 +46,7 @@ export function AppDialog({
 
     return (
         <AppModal
+            isVisibleUnfocused={isVisibleUnfocused}
             dismissable={!isBusy && !isBackdropInert}
             dismissableBackButton
             // Paper calls `onDismiss` for VoiceOver's escape gesture even if `dismissable` is false.

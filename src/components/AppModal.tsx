@@ -4,16 +4,22 @@ import { useTranslation } from 'react-i18next'
 import { Modal, Portal, type ModalProps } from 'react-native-paper'
 import { useRegisterModal } from '../context/ModalHost'
 
+export interface AppModalProps extends Omit<ModalProps, 'visible'> {
+    /** Keeps the modal visible above screens that have opened on top of its own. */
+    readonly isVisibleUnfocused?: boolean
+}
+
 /** The base of dialogs and modal sheets. It is visible while it is mounted and its screen is focused. */
-export function AppModal(
-    props: Readonly<Omit<ModalProps, 'visible'>>,
-): ReactNode {
+export function AppModal({
+    isVisibleUnfocused = false,
+    ...props
+}: AppModalProps): ReactNode {
     const { t } = useTranslation()
-    const isFocused = useIsFocused()
-    useRegisterModal(isFocused)
+    const isVisible = useIsFocused() || isVisibleUnfocused
+    useRegisterModal(isVisible)
 
     // A portal would cover a screen that opens on top, such as the Paywall.
-    if (!isFocused) {
+    if (!isVisible) {
         return null
     }
 

@@ -37,6 +37,8 @@ export function DiscardChangesGuard({ hasChanges, ref }: Props): ReactNode {
     }
     return (
         <AppDialog
+            // A screen on top can start the navigation that would remove this one.
+            isVisibleUnfocused
             title={t('common.discard.title')}
             description={t('common.discard.description')}
             confirm={{

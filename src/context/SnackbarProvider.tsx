@@ -4,6 +4,8 @@ import { Snackbar } from 'react-native-paper'
 import { useRequiredContext } from './useRequiredContext'
 
 const DURATION_MS = 5000
+/** Above the tab bar, the disclaimer and the main actions. */
+const DEFAULT_BOTTOM_OFFSET = 172
 
 interface SnackbarAction {
     label: string
@@ -15,9 +17,14 @@ interface SnackbarState {
     messageId: number
     text: string
     action?: SnackbarAction
+    bottomOffset?: number
 }
 
-type ShowSnackbar = (text: string, action?: SnackbarAction) => void
+type ShowSnackbar = (
+    text: string,
+    action?: SnackbarAction,
+    bottomOffset?: number,
+) => void
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null)
 
@@ -37,11 +44,12 @@ export function SnackbarProvider({ children }: Props): ReactNode {
     })
     const [isVisible, setIsVisible] = useState(false)
 
-    const showSnackbar: ShowSnackbar = (text, action) => {
+    const showSnackbar: ShowSnackbar = (text, action, bottomOffset) => {
         setState(({ messageId }) => ({
             messageId: messageId + 1,
             text,
             action,
+            bottomOffset,
         }))
         setIsVisible(true)
         // Paper marks the snackbar as a live region, which VoiceOver does not support.
@@ -59,7 +67,9 @@ export function SnackbarProvider({ children }: Props): ReactNode {
                 onDismiss={() => {
                     setIsVisible(false)
                 }}
-                wrapperStyle={styles.wrapper}
+                wrapperStyle={{
+                    bottom: state.bottomOffset ?? DEFAULT_BOTTOM_OFFSET,
+                }}
                 style={styles.snackbar}
             >
                 {state.text}
@@ -69,7 +79,5 @@ export function SnackbarProvider({ children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    // Above the tab bar, the disclaimer and the main actions.
-    wrapper: { bottom: 172 },
     snackbar: { marginHorizontal: 16, borderRadius: 12 },
 })

@@ -29,6 +29,9 @@ function locateSpot(spot: DraftSpot, wall: Wall): NewCameraSpot {
     }
 }
 
+/** Above this form and the shutter button. */
+const SNACKBAR_BOTTOM_OFFSET = 296
+
 interface Props {
     readonly draft: SpotDraft
     readonly rooms: RoomSummary[]
@@ -76,6 +79,7 @@ export function SaveSpotsForm({
                     router.navigate(`/room/${room.id}`)
                 },
             },
+            SNACKBAR_BOTTOM_OFFSET,
         )
     }
 

@@ -99,6 +99,31 @@ describe('saving', () => {
         expect(app.getPathname()).toBe('/paywall')
     })
 
+    it('keeps the spots during a recalibration', async () => {
+        const app = await openCameraSpots({
+            calibration: { createdAt: '2020-01-01T00:00:00.000Z' },
+        })
+        await tapViewfinder(0.5, 0.5)
+        await app.user.press(screen.getByRole('link', { name: /Recalibrate/ }))
+
+        await app.pressButton('Start calibration')
+        await advanceTime(7500)
+
+        expect(screen.getByTestId('heat-spot')).toBeOnTheScreen()
+    })
+
+    it('asks before a screen on top discards unsaved spots', async () => {
+        const app = await openCameraSpots()
+        await tapViewfinder(0.5, 0.5)
+        await saveSpotsToNorthWall(app)
+        await tapViewfinder(0.2, 0.5)
+        await app.pressButton('Show map')
+
+        await app.pressButton('Scan this room')
+
+        expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
+    })
+
     it('keeps the spots during a visit to the Room Editor', async () => {
         const app = await openCameraSpots({ rooms: [] })
         await tapViewfinder(0.5, 0.5)
