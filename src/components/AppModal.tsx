@@ -13,7 +13,7 @@ export interface AppModalProps extends Omit<ModalProps, 'visible'> {
 export function AppModal({
     isVisibleUnfocused = false,
     ...props
-}: AppModalProps): ReactNode {
+}: Readonly<AppModalProps>): ReactNode {
     const { t } = useTranslation()
     const isVisible = useIsFocused() || isVisibleUnfocused
     useRegisterModal(isVisible)
