@@ -9,7 +9,7 @@ export interface AppModalProps extends Omit<ModalProps, 'visible'> {
     readonly isVisibleUnfocused?: boolean
 }
 
-/** The base of dialogs and modal sheets. It is visible while it is mounted and its screen is focused. */
+/** The base of dialogs and modal sheets. By default it is visible while it is mounted and its screen is focused. */
 export function AppModal({
     isVisibleUnfocused = false,
     ...props
